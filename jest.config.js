@@ -7,7 +7,6 @@ const ESM_PACKAGES = [
   'escape-goat',
   'lucide-react-native',
   'p-limit',
-  'p-timeout',
   'standard-navigation',
   'uuid',
   'yocto-queue',

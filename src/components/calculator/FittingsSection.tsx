@@ -1,0 +1,59 @@
+import { memo, type ReactNode } from 'react';
+
+import { ClampsRow } from './ClampsRow';
+import { FormSection, type SectionProps } from './FormSection';
+import { SizedCountRow } from './SizedCountRow';
+import { findLargestConductorRow } from '../../domain/conductorSizes';
+import type { CalculatorDispatch } from '../../hooks/useCalculator';
+import { Divider } from '../common/Card';
+import { StepperRow } from '../common/StepperRow';
+
+interface SupportFittingRowProps {
+  field: 'fixtureStuds' | 'hickeys';
+  title: string;
+  count: number;
+  dispatch: CalculatorDispatch;
+}
+
+const SupportFittingRow = memo(function SupportFittingRow({
+  field,
+  title,
+  count,
+  dispatch,
+}: SupportFittingRowProps): ReactNode {
+  return (
+    <StepperRow
+      title={title}
+      caption="Any number counts once"
+      value={count}
+      onStep={(step) => dispatch({ type: 'stepCount', field, ...step })}
+    />
+  );
+});
+
+export function FittingsSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
+  return (
+    <FormSection title="Fittings" topic="fittings" onOpenGuide={onOpenGuide}>
+      <ClampsRow hasClamps={form.hasClamps} dispatch={dispatch} />
+      <Divider />
+      <SupportFittingRow
+        field="fixtureStuds"
+        title="Fixture studs"
+        count={form.fixtureStuds}
+        dispatch={dispatch}
+      />
+      <Divider />
+      <SupportFittingRow field="hickeys" title="Hickeys" count={form.hickeys} dispatch={dispatch} />
+      <Divider />
+      <SizedCountRow
+        field="terminalBlockCount"
+        title="Terminal blocks"
+        hint="Each counts once"
+        count={form.terminalBlockCount}
+        selectedAwg={form.terminalBlockAwg}
+        automaticAwg={findLargestConductorRow(form.conductors)}
+        dispatch={dispatch}
+      />
+    </FormSection>
+  );
+}

@@ -1,0 +1,112 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BoxHeader, BrandHeader } from './BoxHeader';
+import { FillReadout } from './FillReadout';
+import { SummaryTiles } from './SummaryTiles';
+import { hasBox } from '../../domain/boxVolume';
+import type { Evaluation } from '../../domain/evaluateForm';
+import { findMissingSize } from '../../domain/findMissingSize';
+import type { Recommendation } from '../../domain/listRecommendations';
+import { formatVolume } from '../../domain/text/formatNumbers';
+import { CODE_REFERENCE } from '../../domain/text/messages';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
+import { Button } from '../common/Button';
+import { FittedText } from '../common/FittedText';
+import { TILE_HEIGHT, useTileStyles } from '../panel/FigureTile';
+import { FillBar, type BarSegment } from '../panel/FillBar';
+import { Panel } from '../panel/Panel';
+import { VERDICT_APPEARANCE } from '../panel/verdictAppearance';
+
+/** What there is to say about the contents without a verdict; null if there are none. */
+function describeProgress({ input, result }: Evaluation): string | null {
+  if (findMissingSize(input)) return 'Which wire size?';
+  return result.lines.length > 0 ? `Needs ${formatVolume(result.requiredIn3)}` : null;
+}
+
+function listBarSegments({ result }: Evaluation): BarSegment[] {
+  if (result.status === 'empty') return [];
+  return [
+    { key: 'total', color: VERDICT_APPEARANCE[result.status].color, volumeIn3: result.requiredIn3 },
+  ];
+}
+
+interface SummaryPanelProps {
+  evaluation: Evaluation;
+  onChooseBox: () => void;
+  onOpenRingSheet: () => void;
+  onApplyRecommendation: (recommendation: Recommendation) => void;
+}
+
+/** Every row has a fixed height, so that nothing under the panel moves when the status changes. */
+export function SummaryPanel({
+  evaluation,
+  onChooseBox,
+  onOpenRingSheet,
+  onApplyRecommendation,
+}: SummaryPanelProps): ReactNode {
+  const tileStyles = useTileStyles();
+  const isShortScreen = useIsShortScreen();
+  const { fontScale } = useWindowDimensions();
+  const heightScale = Math.min(Math.max(fontScale, 1), MAX_PINNED_FONT_SCALE);
+  const rowStyle = [styles.row, { height: MIN_TARGET_SIZE * heightScale }];
+
+  const { input, result } = evaluation;
+  const isBoxChosen = hasBox(input);
+  const progress = describeProgress(evaluation);
+  const chooseBoxButton = (
+    <Button
+      label="Choose a box"
+      variant="accent"
+      trailingIcon={ArrowRight}
+      onPress={onChooseBox}
+      style={styles.button}
+    />
+  );
+
+  function renderHeadline(): ReactNode {
+    if (result.status !== 'empty') return <FillReadout result={result} verdict={result.status} />;
+    if (!isBoxChosen && isShortScreen) return chooseBoxButton;
+    return (
+      <FittedText role="heading" size="title" weight="bold" color="onPanel">
+        {progress ?? (isBoxChosen ? 'What’s in the box?' : 'Which box are you filling?')}
+      </FittedText>
+    );
+  }
+
+  return (
+    <Panel testID="summary-panel">
+      <View style={rowStyle}>
+        {isBoxChosen ? (
+          <BoxHeader
+            selection={input}
+            onChooseBox={onChooseBox}
+            onOpenRingSheet={onOpenRingSheet}
+          />
+        ) : (
+          <BrandHeader
+            caption={isShortScreen && progress ? progress : `Box fill · ${CODE_REFERENCE}`}
+          />
+        )}
+      </View>
+      <View style={rowStyle}>{renderHeadline()}</View>
+      <FillBar result={result} segments={listBarSegments(evaluation)} />
+      {!isShortScreen && (
+        <View style={[tileStyles.row, { height: TILE_HEIGHT * heightScale }]}>
+          {isBoxChosen ? (
+            <SummaryTiles evaluation={evaluation} onApplyRecommendation={onApplyRecommendation} />
+          ) : (
+            chooseBoxButton
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: 6 },
+  button: { flex: 1, alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE },
+});

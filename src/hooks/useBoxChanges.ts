@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { useCalculator, useCalculatorDispatch } from './useCalculator';
+import type { RingSheetProps } from '../components/sheets/RingSheet';
+import type { Recommendation } from '../domain/listRecommendations';
+
+interface BoxChanges {
+  applyRecommendation: (recommendation: Recommendation) => void;
+  openRingSheet: () => void;
+  /** Null while the sheet is closed. */
+  ringSheetProps: RingSheetProps | null;
+}
+
+export function useBoxChanges(): BoxChanges {
+  const { evaluation } = useCalculator();
+  const dispatch = useCalculatorDispatch();
+  const [isRingSheetOpen, setIsRingSheetOpen] = useState(false);
+
+  function openRingSheet(): void {
+    setIsRingSheetOpen(true);
+  }
+
+  /** The app never invents a ring's volume: the user types the marked one. */
+  function applyRecommendation(recommendation: Recommendation): void {
+    if (recommendation.kind === 'ring') openRingSheet();
+    else dispatch({ type: 'selectBox', choice: recommendation.choice });
+  }
+
+  const ringSheetProps = {
+    input: evaluation.input,
+    dispatch,
+    onClose: () => setIsRingSheetOpen(false),
+  };
+  return {
+    applyRecommendation,
+    openRingSheet,
+    ringSheetProps: isRingSheetOpen ? ringSheetProps : null,
+  };
+}

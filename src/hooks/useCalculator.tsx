@@ -1,0 +1,55 @@
+import {
+  createContext,
+  useReducer,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import { useDraftPersistence } from './useDraftPersistence';
+import { useRequiredContext } from './useRequiredContext';
+import { useStatusFeedback } from './useStatusFeedback';
+import { evaluateForm, type Evaluation } from '../domain/evaluateForm';
+import { reduceCalculator, type CalculatorAction, type Draft } from '../domain/reduceCalculator';
+
+export type CalculatorDispatch = Dispatch<CalculatorAction>;
+
+interface CalculatorValue {
+  draft: Draft;
+  evaluation: Evaluation;
+  canUndo: boolean;
+}
+
+const CalculatorContext = createContext<CalculatorValue | null>(null);
+const DispatchContext = createContext<CalculatorDispatch | null>(null);
+
+export function CalculatorProvider({
+  initialDraft,
+  children,
+}: PropsWithChildren<{ initialDraft: Draft }>): ReactNode {
+  const [{ draft, undoStack }, dispatch] = useReducer(reduceCalculator, {
+    draft: initialDraft,
+    undoStack: [],
+  });
+  const evaluation = evaluateForm(draft.form);
+
+  useDraftPersistence(draft);
+  useStatusFeedback(evaluation.result);
+
+  return (
+    <DispatchContext value={dispatch}>
+      <CalculatorContext value={{ draft, evaluation, canUndo: undoStack.length > 0 }}>
+        {children}
+      </CalculatorContext>
+    </DispatchContext>
+  );
+}
+
+export function useCalculator(): CalculatorValue {
+  return useRequiredContext(CalculatorContext);
+}
+
+/** Separate from `useCalculator`, so that History does not render on every Calculator tap. */
+export function useCalculatorDispatch(): CalculatorDispatch {
+  return useRequiredContext(DispatchContext);
+}

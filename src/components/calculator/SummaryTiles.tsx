@@ -43,7 +43,7 @@ export function SummaryTiles({ evaluation, onApplyRecommendation }: SummaryTiles
     return (
       <>
         <FigureTile label="To spare" value={formatSpareVolume(result)} />
-        {remainingCapacity && <FigureTile label="Room for" value={remainingCapacity} />}
+        {remainingCapacity && <FigureTile isWide label="Room for" value={remainingCapacity} />}
       </>
     );
   }

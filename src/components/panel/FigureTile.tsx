@@ -5,9 +5,16 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { RADII, SPACING } from '../../theme/tokens';
 import { FittedText } from '../common/FittedText';
 
-export function FigureTile({ label, value }: { label: string; value: string }): ReactNode {
+interface FigureTileProps {
+  label: string;
+  value: string;
+  isWide?: boolean;
+}
+
+export function FigureTile({ label, value, isWide }: FigureTileProps): ReactNode {
+  const styles = useTileStyles();
   return (
-    <View accessible style={useTileStyles().tile}>
+    <View accessible style={[styles.tile, isWide && styles.wide]}>
       <FittedText size="caption" color="onPanelMuted">
         {label}
       </FittedText>
@@ -22,6 +29,7 @@ export const TILE_HEIGHT = 56;
 
 export const useTileStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm, minHeight: TILE_HEIGHT, marginTop: 14 },
+  wide: { flex: 1.5 },
   tile: {
     flex: 1,
     justifyContent: 'center',

@@ -1,0 +1,105 @@
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { AnimatedCircularProgress } from 'react-native-circular-progress';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { createRecord } from './fixtures/createRecord';
+import { FORMS } from './fixtures/forms';
+import {
+  expectPanelTexts,
+  fireControlEvent,
+  getControl,
+  queryControl,
+  readStoredTitles,
+  renderApp,
+  tapControls,
+} from './renderApp';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
+
+describe('screen reader', () => {
+  test.each([
+    ['a status change', ['Add 12/2 cable'], 'FAIL. Over by 1.50 in³'],
+    ['an inline error', ['Change box', 'Use volume'], 'Enter the volume marked on the box.'],
+    ['a toast', ['Reset'], 'Calculator cleared'],
+  ])('%s is announced', async (_description, names, expectedAnnouncement) => {
+    await renderApp({ form: FORMS.pass });
+    await tapControls(...names);
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expectedAnnouncement]]);
+  });
+
+  async function runRowAction(label) {
+    const services = await renderApp({ scenario: 'pro', records: [createRecord('Hall')] });
+    await tapControls('History');
+    const action = getControl('Hall').props.accessibilityActions.find(
+      (item) => item.label === label,
+    );
+    await fireControlEvent('Hall', 'accessibilityAction', {
+      nativeEvent: { actionName: action.name },
+    });
+    return services;
+  }
+
+  test('a History row has a Rename action', async () => {
+    await runRowAction('Rename');
+    expect(getControl('Title')).toHaveDisplayValue('Hall');
+  });
+
+  test('a History row has a Delete action', async () => {
+    expect(readStoredTitles(await runRowAction('Delete'))).toEqual([]);
+  });
+});
+
+describe('text size', () => {
+  beforeEach(() => renderApp({ form: FORMS.fail, window: { fontScale: 2 } }));
+
+  test('the panel scales to 130%', () => {
+    const texts = within(screen.getByTestId('summary-panel')).getAllByText(/./);
+    expect(new Set(texts.map((text) => text.props.maxFontSizeMultiplier))).toEqual(new Set([1.3]));
+  });
+
+  test('the form scales to 200% with no line limit', () => {
+    expect(screen.getByText('Equipment grounds')).toHaveProp('maxFontSizeMultiplier', 2);
+    expect(screen.getByText('Equipment grounds')).not.toHaveProp('numberOfLines');
+  });
+});
+
+describe('a screen under 700 points high', () => {
+  const window = { width: 360, height: 640 };
+
+  test('omits the panel’s bottom row', async () => {
+    await renderApp({ form: FORMS.fail, window });
+    expect(queryControl('Use suggested box')).toBeNull();
+  });
+
+  test('keeps the required volume and "Choose a box"', async () => {
+    await renderApp({ form: FORMS.noBox, window });
+    expectPanelTexts('Needs 22.50 in³', 'Choose a box');
+  });
+});
+
+describe.each([
+  [false, 200],
+  [true, undefined],
+])('with Reduce Motion %s', (isMotionReduced, expectedDurationMs) => {
+  beforeEach(async () => {
+    useReducedMotion.mockReturnValue(isMotionReduced);
+    await renderApp({ form: FORMS.pass });
+  });
+
+  test(`the bar’s animation duration is ${expectedDurationMs}`, () => {
+    const [, transition] = screen.UNSAFE_getAllByProps({ testID: 'bar-segment' })[0].props.style;
+    expect(transition?.transitionDuration).toBe(expectedDurationMs);
+  });
+
+  test(`the dial’s animation duration is ${expectedDurationMs}`, async () => {
+    await tapControls('Details');
+    expect(screen.UNSAFE_queryByType(AnimatedCircularProgress)?.props.duration).toBe(
+      expectedDurationMs,
+    );
+  });
+});

@@ -1,0 +1,222 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createRecord } from './fixtures/createRecord';
+import { FORMS } from './fixtures/forms';
+import {
+  advanceTime,
+  expectPanelTexts,
+  expectTexts,
+  fireControlEvent,
+  getControl,
+  queryControl,
+  readStoredTitles,
+  renderApp,
+  restartApp,
+  tapControls,
+  typeText,
+} from './renderApp';
+
+const TITLES = ['Attic', 'Bath', 'Cellar', 'Den'];
+const records = TITLES.map((title) => createRecord(title));
+
+async function saveWithTitle(title) {
+  await tapControls('Save');
+  await typeText('Title', title);
+  await tapControls('Save');
+}
+
+async function openHistory(options) {
+  const services = await renderApp({ scenario: 'pro', records, ...options });
+  await tapControls('History');
+  return services;
+}
+
+describe('saving', () => {
+  const options = { scenario: 'pro', form: FORMS.pass };
+
+  test('the title is prefilled with the box name', async () => {
+    await renderApp(options);
+    await tapControls('Save');
+    expect(getControl('Title')).toHaveDisplayValue('4 × 1-1/2 square');
+  });
+
+  test('records are listed newest first after a restart', async () => {
+    const services = await renderApp(options);
+    await saveWithTitle('Older');
+    await saveWithTitle('Newer');
+    await restartApp(services);
+    await tapControls('History');
+    const [firstRow, secondRow] = screen.getAllByTestId('history-row');
+    expect(firstRow).toHaveTextContent(/Newer4 × 1-1\/2 squareToday, .*PASS85.7%/);
+    expect(secondRow).toHaveTextContent(/Older/);
+  });
+
+  test.each([
+    ['', 'Enter a title.'],
+    ['a'.repeat(61), /60 characters or fewer/],
+  ])('the title %j is refused', async (title, expectedMessage) => {
+    const services = await renderApp(options);
+    await saveWithTitle(title);
+    expectTexts('sheet', expectedMessage);
+    expect(readStoredTitles(services)).toEqual([]);
+  });
+
+  test('a double tap saves once', async () => {
+    const services = await renderApp(options);
+    await tapControls('Save');
+    await act(async () => {
+      fireEvent.press(getControl('Save'));
+      fireEvent.press(getControl('Save'));
+    });
+    expect(readStoredTitles(services)).toHaveLength(1);
+  });
+
+  test('Save without a box says what is missing', async () => {
+    await renderApp({ ...options, form: FORMS.noBox });
+    await tapControls('Save');
+    expectTexts('toast', 'Choose a box first.');
+  });
+
+  test.each(['storage-failure', 'history-unreadable'])(
+    '%s shows a toast and keeps the title and the form',
+    async (scenario) => {
+      const services = await renderApp({ ...options, scenario, records });
+      await saveWithTitle('Porch');
+      expectTexts('toast', /Couldn’t save/);
+      expect(getControl('Title')).toHaveDisplayValue('Porch');
+      expectPanelTexts('85.7%');
+      expect(readStoredTitles(services)).toEqual(TITLES);
+    },
+  );
+
+  test('a full history says what to do', async () => {
+    await renderApp({ ...options, records: ['x'.repeat(1_799_900)] });
+    await saveWithTitle('Porch');
+    expectTexts('toast', /^History is full. Delete calculations/);
+  });
+});
+
+describe('list', () => {
+  test('an empty history says so', async () => {
+    await openHistory({ records: [] });
+    expect(screen.getByText('No saved calculations yet.')).toBeOnTheScreen();
+  });
+
+  test('the locked preview links to Pro', async () => {
+    await openHistory({ scenario: 'free', records: [] });
+    expect(screen.getAllByText('Example')).toHaveLength(3);
+    await tapControls('See Cubicwire Pro');
+    expect(getControl('Buy Pro')).toBeOnTheScreen();
+  });
+
+  test('Retry loads a history that could not be read', async () => {
+    const { storage } = await openHistory({ scenario: 'history-unreadable' });
+    storage.unreadableKeys = [];
+    await tapControls('Retry');
+    expect(screen.getAllByTestId('history-row')).toHaveLength(4);
+  });
+
+  test('an invalid record is reported beside the valid ones', async () => {
+    await openHistory({ records: [{}, ...records] });
+    expect(screen.getByText(/Some saved data couldn’t be read/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('history-row')).toHaveLength(4);
+  });
+
+  test('1,000 records mount only the first rows', async () => {
+    await openHistory({ records: Array.from({ length: 1000 }, () => createRecord('Box')) });
+    expect(screen.getAllByTestId('history-row').length).toBeLessThan(50);
+  });
+
+  test('a loaded record keeps following its conductors', async () => {
+    await renderApp({ scenario: 'pro', form: FORMS.noItems });
+    await tapControls('Add 12/2 cable', 'Add 12/2 cable', 'Add device');
+    await saveWithTitle('Hall');
+    await tapControls('Reset', 'History', 'Hall', 'Add 10/2 cable');
+    expectPanelTexts('21.50 in³', 'FAIL');
+  });
+
+  test('a long press renames', async () => {
+    const services = await openHistory();
+    await fireControlEvent('Bath', 'longPress');
+    await typeText('Title', 'Main bath');
+    await tapControls('Rename');
+    expect(readStoredTitles(services)).toEqual(['Attic', 'Main bath', 'Cellar', 'Den']);
+  });
+});
+
+describe('deleting', () => {
+  test('several quick deletes are undone one by one, each to its index', async () => {
+    const services = await openHistory();
+    await tapControls('Delete Bath', 'Delete Den', 'Delete Attic', 'Undo');
+    expect(readStoredTitles(services)).toEqual(['Attic', 'Cellar']);
+    await tapControls('Undo', 'Undo');
+    expect(readStoredTitles(services)).toEqual(TITLES);
+  });
+
+  test('Undo is no longer offered after the toast expires', async () => {
+    await openHistory();
+    await tapControls('Delete Bath', 'Delete Den');
+    await advanceTime(8000);
+    expect(queryControl('Undo')).toBeNull();
+  });
+
+  test('a failed delete keeps the row', async () => {
+    await openHistory({ scenario: 'storage-failure' });
+    await tapControls('Delete Bath');
+    expectTexts('toast', /Couldn’t delete/);
+    expect(getControl('Bath')).toBeOnTheScreen();
+  });
+
+  test('a failed undo can be retried', async () => {
+    const services = await openHistory();
+    await tapControls('Delete Bath');
+    services.storage.unwritableKeys = ['history.v1'];
+    await tapControls('Undo');
+    services.storage.unwritableKeys = [];
+    await tapControls('Retry');
+    expect(readStoredTitles(services)).toEqual(TITLES);
+  });
+
+  test.each([
+    ['Cancel', TITLES],
+    ['Delete all', []],
+  ])('"%s" in the delete-all sheet leaves %j', async (name, expectedTitles) => {
+    const services = await renderApp({ scenario: 'pro', records });
+    await tapControls('Settings', 'Delete all calculations');
+    expectTexts('sheet', 'Delete 4 calculations?');
+    await tapControls(name);
+    expect(readStoredTitles(services)).toEqual(expectedTitles);
+  });
+});
+
+describe('after Pro is lost', () => {
+  beforeEach(async () => {
+    await renderApp({ scenario: 'refunded', records });
+    await tapControls('Settings', 'Restore purchase', 'History');
+  });
+
+  test('a record still opens', async () => {
+    await tapControls('Bath');
+    expectPanelTexts('85.7%');
+  });
+
+  test('a record cannot be deleted', () => {
+    expect(queryControl('Delete Bath')).toBeNull();
+    expect(getControl('Bath').props.accessibilityActions).toBeUndefined();
+  });
+
+  test('a record cannot be renamed', async () => {
+    await fireControlEvent('Bath', 'longPress');
+    expect(queryControl('Title')).toBeNull();
+  });
+
+  test('delete-all is disabled', async () => {
+    await tapControls('Settings');
+    expect(getControl('Delete all calculations')).toBeDisabled();
+  });
+
+  test('Save opens Pro', async () => {
+    await tapControls('Bath', 'Save');
+    expect(getControl('Buy Pro')).toBeOnTheScreen();
+  });
+});

@@ -29,7 +29,14 @@ function createPlatformProject(platform) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset's transform plus React Compiler, so that tests run the code that ships.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns,
     clearMocks: true,
   };

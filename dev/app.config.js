@@ -1,6 +1,6 @@
 const { expo } = require('../app.json');
 
-const { name, slug, version, orientation, userInterfaceStyle } = expo;
+const { name, slug, version, orientation, userInterfaceStyle, experiments } = expo;
 
 module.exports = {
   name,
@@ -8,6 +8,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   platforms: [...expo.platforms, 'web'],
   web: { favicon: require.resolve(`../${expo.icon}`) },
 };

@@ -1,11 +1,13 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import isDeepEqual from 'fast-deep-equal';
 import { AccessibilityInfo } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
-import { useReducedMotion } from 'react-native-reanimated';
+import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { createRecord } from './fixtures/createRecord';
 import { FORMS } from './fixtures/forms';
 import {
+  advanceTime,
   expectPanelTexts,
   fireControlEvent,
   getControl,
@@ -25,6 +27,7 @@ describe('screen reader', () => {
   test.each([
     ['a status change', ['Add 12/2 cable'], 'FAIL. Over by 1.50 in³'],
     ['an inline error', ['Change box', 'Use volume'], 'Enter the volume marked on the box.'],
+    ['a change to the contents', ['Increase 12 AWG'], expect.stringMatching(/^5\s×\s12\sAWG/)],
     ['a toast', ['Reset'], 'Calculator cleared'],
   ])('%s is announced', async (_description, names, expectedAnnouncement) => {
     await renderApp({ form: FORMS.pass });
@@ -91,9 +94,14 @@ describe.each([
     await renderApp({ form: FORMS.pass });
   });
 
-  test(`the bar’s animation duration is ${expectedDurationMs}`, () => {
-    const [, transition] = screen.UNSAFE_getAllByProps({ testID: 'bar-segment' })[0].props.style;
-    expect(transition?.transitionDuration).toBe(expectedDurationMs);
+  test(`the bar ${isMotionReduced ? 'jumps' : 'slides'} to its new length`, async () => {
+    const getBarStyle = () =>
+      getAnimatedStyle(screen.getByTestId('bar-layer', { includeHiddenElements: true }));
+    fireEvent.press(getControl('Increase 12 AWG'));
+    await advanceTime(100);
+    const earlyStyle = getBarStyle();
+    await advanceTime(200);
+    expect(isDeepEqual(earlyStyle, getBarStyle())).toBe(isMotionReduced);
   });
 
   test(`the dial’s animation duration is ${expectedDurationMs}`, async () => {

@@ -6,9 +6,9 @@ import {
   type ReactNode,
 } from 'react';
 
+import { useChangeFeedback } from './useChangeFeedback';
 import { useDraftPersistence } from './useDraftPersistence';
 import { useRequiredContext } from './useRequiredContext';
-import { useStatusFeedback } from './useStatusFeedback';
 import { evaluateForm, type Evaluation } from '../domain/evaluateForm';
 import { reduceCalculator, type CalculatorAction, type Draft } from '../domain/reduceCalculator';
 
@@ -34,7 +34,7 @@ export function CalculatorProvider({
   const evaluation = evaluateForm(draft.form);
 
   useDraftPersistence(draft);
-  useStatusFeedback(evaluation.result);
+  useChangeFeedback(evaluation);
 
   return (
     <DispatchContext value={dispatch}>

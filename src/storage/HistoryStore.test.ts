@@ -79,6 +79,15 @@ describe('storage failures', () => {
     expect(readStored()).toEqual([added, first]);
   });
 
+  test('a failed change is not written by a later one', async () => {
+    const { store, storage, readStored } = createStore([first]);
+    storage.unwritableKeys = [KEY];
+    await expect(store.deleteRecord(first.id)).rejects.toThrow('write failure');
+    storage.unwritableKeys = [];
+    await store.addRecord(added);
+    expect(readStored()).toEqual([added, first]);
+  });
+
   test('the list does not update after a failed write', async () => {
     const { store, storage, onChange } = createStore([first]);
     storage.unwritableKeys = [KEY];

@@ -35,6 +35,8 @@ export class HistoryStore {
   private readonly storage: KeyValueStorage;
   private readonly onChange: (snapshot: HistorySnapshot) => void;
   private readonly enqueue = pLimit(1);
+  /** Validation is most of the cost of a change, so unchanged text is not parsed again. */
+  private cache: { text: string | null; history: ParsedHistory } | null = null;
 
   constructor(storage: KeyValueStorage, onChange: (snapshot: HistorySnapshot) => void) {
     this.storage = storage;
@@ -97,7 +99,9 @@ export class HistoryStore {
   }
 
   private async readHistory(): Promise<ParsedHistory> {
-    return parseHistory(await this.storage.getItem(STORAGE_KEYS.history));
+    const text = await this.storage.getItem(STORAGE_KEYS.history);
+    if (this.cache?.text !== text) this.cache = { text, history: parseHistory(text) };
+    return this.cache.history;
   }
 
   private changeEntries<Result>(
@@ -105,7 +109,8 @@ export class HistoryStore {
     maxByteCount = MAX_HISTORY_BYTES,
   ): Promise<Result> {
     return this.enqueue(async () => {
-      const { entries, corruptText } = await this.readHistory();
+      const { entries: storedEntries, corruptText } = await this.readHistory();
+      const entries = [...storedEntries];
       const result = mutateEntries(entries);
       const text = JSON.stringify(entries.map((entry) => entry.value));
       const byteCount = new TextEncoder().encode(text).length;
@@ -114,7 +119,8 @@ export class HistoryStore {
       }
       if (corruptText !== null) await writeHistoryBackup(this.storage, corruptText);
       await this.storage.setItem(STORAGE_KEYS.history, text);
-      this.publishSnapshot({ entries, corruptText: null });
+      this.cache = { text, history: { entries, corruptText: null } };
+      this.publishSnapshot(this.cache.history);
       return result;
     });
   }

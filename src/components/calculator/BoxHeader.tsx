@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isPerGangBox } from '../../domain/boxVolume';
@@ -33,13 +33,17 @@ export function BrandHeader({ caption }: { caption: string }): ReactNode {
   );
 }
 
-interface BoxHeaderProps {
-  selection: BoxSelection;
+/** The selection's fields are separate props, so that a change to the contents skips this row. */
+interface BoxHeaderProps extends BoxSelection {
   onChooseBox: () => void;
   onOpenRingSheet: () => void;
 }
 
-export function BoxHeader({ selection, onChooseBox, onOpenRingSheet }: BoxHeaderProps): ReactNode {
+export const BoxHeader = memo(function BoxHeader({
+  onChooseBox,
+  onOpenRingSheet,
+  ...selection
+}: BoxHeaderProps): ReactNode {
   const styles = useStyles();
   const boxName = getBoxName(selection);
   const boxVolume = describeBoxVolume(selection);
@@ -76,7 +80,7 @@ export function BoxHeader({ selection, onChooseBox, onOpenRingSheet }: BoxHeader
       </Control>
     </>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

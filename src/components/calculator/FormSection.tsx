@@ -1,5 +1,4 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { CalcForm } from '../../domain/CalcInput';
 import type { CountingTopic } from '../../domain/text/countingGuides';
@@ -33,9 +32,9 @@ export function FormSection({
   ...headerProps
 }: PropsWithChildren<HeaderProps>): ReactNode {
   return (
-    <View>
+    <>
       <Header {...headerProps} />
       <Card>{children}</Card>
-    </View>
+    </>
   );
 }

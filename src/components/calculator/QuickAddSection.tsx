@@ -96,7 +96,7 @@ interface QuickAddSectionProps {
 export function QuickAddSection({ form, canUndo, dispatch }: QuickAddSectionProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <View>
+    <>
       <SectionHeader title="Quick add">
         <TextButton
           icon={Undo2}
@@ -126,7 +126,7 @@ export function QuickAddSection({ form, canUndo, dispatch }: QuickAddSectionProp
       >
         {describeContents(form) || 'Tap once for each cable that enters the box.'}
       </AppText>
-    </View>
+    </>
   );
 }
 

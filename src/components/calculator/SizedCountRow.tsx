@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { getSizeCaption, SizeSelector, type SizeState } from './SizeSelector';
 import type { SizedCountField } from '../../domain/CalcInput';
+import type { Awg } from '../../domain/conductorSizes';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { StepperRow } from '../common/StepperRow';
 
@@ -21,9 +22,16 @@ export const SizedCountRow = memo(function SizedCountRow({
   hint,
   count,
   dispatch,
-  ...sizeState
+  selectedAwg,
+  automaticAwg,
 }: SizedCountRowProps): ReactNode {
-  const captionProps = count > 0 ? getSizeCaption(sizeState) : { caption: hint };
+  const captionProps =
+    count > 0 ? getSizeCaption({ selectedAwg, automaticAwg }) : { caption: hint };
+
+  function toggleSize(awg: Awg): void {
+    dispatch({ type: 'toggleSize', field, awg });
+  }
+
   return (
     <>
       <StepperRow
@@ -35,8 +43,9 @@ export const SizedCountRow = memo(function SizedCountRow({
       {count > 0 && (
         <SizeSelector
           name={title}
-          {...sizeState}
-          onToggle={(awg) => dispatch({ type: 'toggleSize', field, awg })}
+          selectedAwg={selectedAwg}
+          automaticAwg={automaticAwg}
+          onToggle={toggleSize}
         />
       )}
     </>

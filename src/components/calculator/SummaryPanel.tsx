@@ -29,7 +29,7 @@ function describeProgress({ input, result }: Evaluation): string | null {
 function listBarSegments({ result }: Evaluation): BarSegment[] {
   if (result.status === 'empty') return [];
   return [
-    { key: 'total', color: VERDICT_APPEARANCE[result.status].color, volumeIn3: result.requiredIn3 },
+    { key: 'total', color: VERDICT_APPEARANCE[result.status].color, endIn3: result.requiredIn3 },
   ];
 }
 
@@ -81,7 +81,10 @@ export function SummaryPanel({
       <View style={rowStyle}>
         {isBoxChosen ? (
           <BoxHeader
-            selection={input}
+            boxId={input.boxId}
+            customVolumeIn3={input.customVolumeIn3}
+            extensionVolumeIn3={input.extensionVolumeIn3}
+            boxGangCount={input.boxGangCount}
             onChooseBox={onChooseBox}
             onOpenRingSheet={onOpenRingSheet}
           />

@@ -32,7 +32,7 @@ export interface ButtonProps {
 export function Button({
   label,
   onPress,
-  accessibilityLabel = label,
+  accessibilityLabel,
   variant = 'muted',
   leadingIcon,
   trailingIcon,
@@ -44,7 +44,7 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   return (
     <Control
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={onPress}

@@ -21,13 +21,12 @@ interface Step {
 
 interface StepButtonProps {
   name: string;
-  value: number;
   delta: Step['delta'];
   isDisabled: boolean;
   onStep: (step: Step) => void;
 }
 
-function StepButton({ name, value, delta, isDisabled, onStep }: StepButtonProps): ReactNode {
+function StepButton({ name, delta, isDisabled, onStep }: StepButtonProps): ReactNode {
   const styles = useStyles();
   const holdProps = useRepeatOnHold((isRepeat) => {
     playHaptic('tap');
@@ -38,7 +37,6 @@ function StepButton({ name, value, delta, isDisabled, onStep }: StepButtonProps)
     <Control
       {...holdProps}
       accessibilityLabel={`${delta > 0 ? 'Increase' : 'Decrease'} ${name}`}
-      accessibilityValue={{ text: String(value) }}
       disabled={isDisabled}
       style={[styles.button, isDisabled && styles.disabled]}
     >
@@ -60,7 +58,7 @@ export function StepperRow({
   title,
   caption,
   captionColor,
-  name = title,
+  name,
   value,
   minimum = 0,
   maximum = MAX_COUNT,
@@ -68,7 +66,7 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const buttonProps = { name, value, onStep };
+  const buttonProps = { name: name ?? title, onStep };
   return (
     <View style={[styles.row, !isLargeText && styles.horizontal]}>
       <RowLabel title={title} caption={caption} captionColor={captionColor} />

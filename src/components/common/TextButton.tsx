@@ -17,13 +17,13 @@ interface TextButtonProps {
 export function TextButton({
   icon,
   label,
-  accessibilityLabel = label,
+  accessibilityLabel,
   isDisabled,
   onPress,
 }: TextButtonProps): ReactNode {
   return (
     <Control
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled]}

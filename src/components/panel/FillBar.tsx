@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { CalcResult } from '../../domain/CalcResult';
 import { createStylesHook } from '../../theme/createStylesHook';
@@ -11,13 +16,51 @@ import { useTheme } from '../../theme/useTheme';
 export interface BarSegment {
   key: string;
   color: ColorName;
-  volumeIn3: number;
+  /** The sum of this segment's volume and those before it. */
+  endIn3: number;
 }
 
-const TRANSITION: CSSTransitionProperties = {
-  transitionProperty: ['width', 'left'],
-  transitionDuration: ANIMATION_DURATION_MS,
-};
+/**
+ * A full-width layer that slides, so that its right edge is at `fraction` of the bar. Unlike a
+ * width, a transform animates without a layout pass in each frame.
+ */
+function SlidingLayer({ fraction, children }: PropsWithChildren<{ fraction: number }>): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const position = useSharedValue(fraction);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(position.get() - 1) * 100}%` }],
+  }));
+
+  useEffect(() => {
+    position.set(
+      isMotionReduced ? fraction : withTiming(fraction, { duration: ANIMATION_DURATION_MS }),
+    );
+  }, [position, fraction, isMotionReduced]);
+
+  return (
+    <Animated.View testID="bar-layer" style={[StyleSheet.absoluteFill, slideStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SegmentLayerProps {
+  fraction: number;
+  color: ColorName;
+  isLast: boolean;
+}
+
+function SegmentLayer({ fraction, color, isLast }: SegmentLayerProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <SlidingLayer fraction={fraction}>
+      <View
+        style={[isLast ? styles.lastSegment : styles.segment, { backgroundColor: colors[color] }]}
+      />
+    </SlidingLayer>
+  );
+}
 
 /** The full width is the box volume or, on FAIL, the required volume with a mark at the box's. */
 export function FillBar({
@@ -28,35 +71,27 @@ export function FillBar({
   segments: BarSegment[];
 }): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const transition = useReducedMotion() ? undefined : TRANSITION;
+  const fullWidthIn3 = Math.max(result.boxVolumeIn3, result.requiredIn3);
 
-  function getPercentWidth(volumeIn3: number): `${number}%` {
-    return `${(volumeIn3 / Math.max(result.boxVolumeIn3, result.requiredIn3)) * 100}%`;
-  }
+  // Each segment is drawn over the one that follows it.
+  const layers = segments
+    .map(({ key, color, endIn3 }, index) => (
+      <SegmentLayer
+        key={key}
+        fraction={endIn3 / fullWidthIn3}
+        color={color}
+        isLast={index === segments.length - 1}
+      />
+    ))
+    .reverse();
 
   return (
-    <View aria-hidden style={styles.track}>
-      {segments.map(({ key, color, volumeIn3 }, index) => (
-        <Animated.View
-          key={key}
-          testID="bar-segment"
-          style={[{ width: getPercentWidth(volumeIn3) }, transition]}
-        >
-          <View
-            style={[
-              styles.segment,
-              index > 0 && styles.separated,
-              { backgroundColor: colors[color] },
-            ]}
-          />
-        </Animated.View>
-      ))}
+    <View aria-hidden>
+      <View style={styles.track}>{layers}</View>
       {result.status === 'fail' && (
-        <Animated.View
-          testID="capacity-mark"
-          style={[styles.capacityMark, { left: getPercentWidth(result.boxVolumeIn3) }, transition]}
-        />
+        <SlidingLayer fraction={result.boxVolumeIn3 / fullWidthIn3}>
+          <View style={styles.capacityMark} />
+        </SlidingLayer>
       )}
     </View>
   );
@@ -64,19 +99,19 @@ export function FillBar({
 
 const useStyles = createStylesHook((colors) => ({
   track: {
-    flexDirection: 'row',
+    overflow: 'hidden',
     height: 12,
     borderRadius: RADII.full,
     backgroundColor: colors.panelTrack,
   },
-  segment: { flex: 1, borderRadius: RADII.full },
-  separated: { marginLeft: 2 },
+  segment: { flex: 1, borderRightWidth: 2, borderColor: colors.panel },
+  lastSegment: { flex: 1, borderRadius: RADII.full },
   capacityMark: {
     position: 'absolute',
     top: -6,
+    right: -4,
     bottom: -6,
     width: 7,
-    marginLeft: -4,
     borderWidth: 2,
     borderColor: colors.panel,
     borderRadius: RADII.full,

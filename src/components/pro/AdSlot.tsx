@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 
 /** Mounts the banner for a free user who is online, until a load fails. */
-export const AdSlot = memo(function AdSlot(): ReactNode {
+export function AdSlot(): ReactNode {
   const navigation = useNavigation();
   const { AdBanner } = useServices();
   const { isPro } = useEntitlement();
   const isOnline = useIsOnline();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const collapseBanner = useCallback(() => setHasLoadFailed(true), []);
 
   if (isPro || !isOnline || hasLoadFailed) return null;
-  return <AdBanner onOpenPro={() => navigation.navigate('Pro')} onLoadError={collapseBanner} />;
-});
+  return (
+    <AdBanner
+      onOpenPro={() => navigation.navigate('Pro')}
+      onLoadError={() => setHasLoadFailed(true)}
+    />
+  );
+}

@@ -18,9 +18,9 @@ export const LINE_COLORS: Record<LineKind, ColorName> = {
 /** One bar segment per color, in the order of the Breakdown. */
 export function groupLinesByColor(lines: FillLine[]): BarSegment[] {
   const colors = new Set(lines.map((line) => LINE_COLORS[line.kind]));
-  return [...colors].map((color) => ({
-    key: color,
-    color,
-    volumeIn3: sumLines(lines.filter((line) => LINE_COLORS[line.kind] === color)),
-  }));
+  let endIn3 = 0;
+  return [...colors].map((color) => {
+    endIn3 += sumLines(lines.filter((line) => LINE_COLORS[line.kind] === color));
+    return { key: color, color, endIn3 };
+  });
 }

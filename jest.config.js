@@ -24,6 +24,7 @@ function createPlatformProject(platform) {
     // Metro loads gesture-handler from its src/ directory; Jest must load the same copy.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

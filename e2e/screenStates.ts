@@ -116,7 +116,7 @@ const STATES = [
     steps: [
       tapControls('History'),
       (app) => app.swipeRow('Dining light', 300),
-      waitForText('Deleted'),
+      waitForText('Deleted “Dining light”'),
     ],
   },
   {

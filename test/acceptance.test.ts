@@ -9,6 +9,7 @@ import {
   queryControl,
   readStoredTitles,
   renderApp,
+  swipeRow,
   tapControls,
   tapRepeatedly,
   typeText,
@@ -101,7 +102,8 @@ test('9: save, delete and undo work offline', async () => {
   await renderApp({ services });
   await tapControls('Save');
   await typeText('Title', 'Hall');
-  await tapControls('Save', 'History', 'Delete Hall');
+  await tapControls('Save', 'History');
+  await swipeRow('Hall', { translationX: -250 });
   expect(queryControl('Hall')).toBeNull();
 
   await tapControls('Undo');

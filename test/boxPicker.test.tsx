@@ -59,7 +59,7 @@ test('contents entered first size each box', async () => {
 test('a box that keeps the ring shows its total', async () => {
   await renderApp({ form: FORMS.ringFail });
   await tapControls('Change box');
-  expect(getControl('4 × 2-1/8 square')).toHaveTextContent(/33.80 in³ with your ring/);
+  expect(getControl('4 × 2-1/8 square')).toHaveTextContent(/33.80 in³ with ring/);
 });
 
 test('"Fits" agrees with the status after selecting that box', () => {

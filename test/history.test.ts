@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
 import { createRecord } from './fixtures/createRecord';
 import { FORMS } from './fixtures/forms';
@@ -12,6 +13,7 @@ import {
   readStoredTitles,
   renderApp,
   restartApp,
+  swipeRow,
   tapControls,
   typeText,
 } from './renderApp';
@@ -145,6 +147,16 @@ describe('list', () => {
 });
 
 describe('deleting', () => {
+  test.each([
+    ['a long swipe deletes', -250, State.END, ['Attic', 'Cellar', 'Den']],
+    ['a short swipe does not delete', -100, State.END, TITLES],
+    ['a long swipe that the system interrupts does not delete', -250, State.CANCELLED, TITLES],
+  ])('%s', async (_description, translationX, state, expectedTitles) => {
+    const services = await openHistory();
+    await swipeRow('Bath', { translationX, state });
+    expect(readStoredTitles(services)).toEqual(expectedTitles);
+  });
+
   test('several quick deletes are undone one by one, each to its index', async () => {
     const services = await openHistory();
     await tapControls('Delete Bath', 'Delete Den', 'Delete Attic', 'Undo');

@@ -1,5 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Dimensions, Modal } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { matchPrefix } from './matchPrefix';
 import { createFakeServices } from '../dev/createFakeServices';
@@ -75,6 +77,15 @@ export function tapRepeatedly(name, tapCount) {
 
 export function typeText(name, text) {
   return fireControlEvent(name, 'changeText', text);
+}
+
+/** Pans the History row with `title`, up to the final gesture event given. */
+export async function swipeRow(title, { translationX, state = State.END }) {
+  fireGestureHandler(getByGestureTestId(`swipe-${title}`), [
+    { state: State.ACTIVE },
+    { state, translationX },
+  ]);
+  await waitForIdle();
 }
 
 /** Asserts that the element with `testID` has a text element equal to each of `expectedTexts`. */

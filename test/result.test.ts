@@ -43,6 +43,7 @@ test.each([
   ['pass', /official code book/],
   ['isolatedGrounds', /counted together.*12.94 in³/],
   ['fail', 'Over by 3.75 in³'],
+  ['excessBelowHundredth', 'Over by less than 0.01 in³'],
   ['suggestedWithWarning', 'A cast box may not suit this job.'],
   ['onlyGangedBoxFits', '3 × 2 × 3-1/2 device, 3 gangs'],
   ['largest', 'No standard box fits; use a larger box or a custom volume.'],

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { createStylesHook } from '../../theme/createStylesHook';
 import { SPACING } from '../../theme/tokens';
@@ -12,27 +12,16 @@ import { Icon } from '../common/Icon';
 
 /** The share of the screen width from which a released swipe deletes. */
 const LONG_SWIPE_RATIO = 0.5;
+const ACTIVATION_DISTANCE = 10;
 
 interface DeleteActionProps {
   name: string;
-  translation: SharedValue<number>;
-  /** Receives how far the row has moved, which the swipeable gives only to its actions. */
-  swipeDistance: SharedValue<number>;
   onDelete: () => void;
 }
 
-function DeleteAction({
-  name,
-  translation,
-  swipeDistance,
-  onDelete,
-}: DeleteActionProps): ReactNode {
+function DeleteAction({ name, onDelete }: DeleteActionProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  useAnimatedReaction(
-    () => -translation.get(),
-    (distance) => swipeDistance.set(distance),
-  );
   return (
     <>
       <View style={[styles.backdrop, { width }]} />
@@ -46,9 +35,7 @@ function DeleteAction({
   );
 }
 
-interface SwipeToDeleteProps {
-  name: string;
-  onDelete: () => void;
+interface SwipeToDeleteProps extends DeleteActionProps {
   onSwipedChange: (isSwiped: boolean) => void;
   children: ReactNode;
 }
@@ -62,29 +49,31 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const swipeDistance = useSharedValue(0);
 
-  function deleteAfterLongSwipe(): void {
-    if (swipeDistance.get() >= width * LONG_SWIPE_RATIO) onDelete();
-  }
+  // The swipeable does not report where the finger lifted, so a second gesture follows it.
+  const longSwipe = Gesture.Pan()
+    .withTestId(`swipe-${name}`)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .runOnJS(true)
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && -translationX >= width * LONG_SWIPE_RATIO) onDelete();
+    });
 
   return (
-    <ReanimatedSwipeable
-      childrenContainerStyle={styles.foreground}
-      onSwipeableOpenStartDrag={() => onSwipedChange(true)}
-      onSwipeableClose={() => onSwipedChange(false)}
-      onSwipeableWillOpen={deleteAfterLongSwipe}
-      renderRightActions={(_progress, translation) => (
-        <DeleteAction
-          name={name}
-          translation={translation}
-          swipeDistance={swipeDistance}
-          onDelete={onDelete}
-        />
-      )}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={longSwipe} touchAction="pan-y">
+      <View>
+        <ReanimatedSwipeable
+          childrenContainerStyle={styles.foreground}
+          dragOffsetFromRightEdge={ACTIVATION_DISTANCE}
+          simultaneousWithExternalGesture={longSwipe}
+          onSwipeableOpenStartDrag={() => onSwipedChange(true)}
+          onSwipeableClose={() => onSwipedChange(false)}
+          renderRightActions={() => <DeleteAction name={name} onDelete={onDelete} />}
+        >
+          {children}
+        </ReanimatedSwipeable>
+      </View>
+    </GestureDetector>
   );
 }
 

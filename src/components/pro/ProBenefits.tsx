@@ -11,9 +11,9 @@ import { IconTile } from '../common/IconTile';
 import { Row, RowLabel } from '../common/Row';
 
 const BENEFITS = [
-  { icon: RotateCcwClock, title: 'Saved history', caption: 'Name each box and reopen it any time' },
-  { icon: FileText, title: 'PDF reports', caption: 'The full breakdown, ready for a permit' },
-  { icon: Moon, title: 'Dark theme', caption: 'Less glare in attics and crawl spaces' },
+  { icon: RotateCcwClock, title: 'Saved history', caption: 'Name each box and reopen it' },
+  { icon: FileText, title: 'PDF reports', caption: 'The full breakdown, for permits' },
+  { icon: Moon, title: 'Dark theme', caption: 'Less glare in a dark attic' },
   { icon: MegaphoneOff, title: 'No ads', caption: 'More room for the calculator' },
 ];
 

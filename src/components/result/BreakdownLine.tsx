@@ -34,7 +34,7 @@ export function BreakdownLine({ line, input }: { line: FillLine; input: CalcInpu
       >
         <View style={[styles.swatch, { backgroundColor: colors[LINE_COLORS[line.kind]] }]} />
         <View style={[styles.figures, !isLargeText && styles.horizontal]}>
-          <RowLabel title={line.label} caption={caption} />
+          <RowLabel title={line.label.replace(' AWG', '\u00a0AWG')} caption={caption} />
           <AppText weight="bold" style={styles.subtotal}>
             {formatDecimal(line.subtotalIn3)}
           </AppText>

@@ -24,7 +24,7 @@ function VolumePreview({ input }: { input: CalcInput }): ReactNode {
   const { result, recommendations } = evaluateForm(input);
   const ring = recommendations.find((recommendation) => recommendation.kind === 'ring');
   const caption = ring
-    ? `Passes with a ${formatVolume(ring.totalVolumeIn3)} ring total`
+    ? `Needs ${formatVolume(ring.totalVolumeIn3)} of rings to pass`
     : 'Box volume';
   return (
     <View style={styles.preview}>

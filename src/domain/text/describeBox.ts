@@ -28,12 +28,12 @@ export function describeBoxVolume(selection: BoxSelection): string {
   return `${gangs}${formatDecimal(getBaseVolume(selection) ?? 0)}${ring} = ${total}`;
 }
 
-/** "36.30 in³ with your ring"; null if neither gangs nor a ring add to the box. */
+/** "36.30 in³ with ring"; null if neither gangs nor a ring add to the box. */
 export function describeExtendedVolume(selection: BoxSelection): string | null {
   const gangCount = getBoxGangCount(selection);
   const extensions = [];
   if (gangCount > 1) extensions.push(`${gangCount} gangs`);
-  if (selection.extensionVolumeIn3 > 0) extensions.push('your ring');
+  if (selection.extensionVolumeIn3 > 0) extensions.push('ring');
   if (extensions.length === 0) return null;
   return `${formatVolume(calculateBoxVolume(selection))} with ${extensions.join(' and ')}`;
 }

@@ -81,7 +81,7 @@ test('7: a custom volume of 0 is refused, and 18 calculates', async () => {
   await tapControls('Add 12/2 cable', 'Choose a box');
   await typeText('Custom volume', '0');
   await tapControls('Use volume');
-  expect(screen.getByText('Volume must be greater than 0 and at most 500 in³.')).toBeOnTheScreen();
+  expect(screen.getByText('Must be greater than 0 and at most 500 in³.')).toBeOnTheScreen();
   expect(screen.queryByText(/PASS|FAIL/, { includeHiddenElements: true })).toBeNull();
 
   await typeText('Custom volume', '18');

@@ -77,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     borderRadius: RADII.md,
+    backgroundColor: colors.background,
   },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.fail },

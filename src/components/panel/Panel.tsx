@@ -27,6 +27,9 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
+    // In the dark theme, cards that scroll under the panel have its color.
+    borderBottomWidth: 1,
+    borderColor: colors.panelTrack,
     borderBottomLeftRadius: RADII.xl,
     borderBottomRightRadius: RADII.xl,
     backgroundColor: colors.panel,

@@ -12,7 +12,7 @@ export function getBoxName({ boxId, customVolumeIn3 }: BoxSelection): string {
 /** The name with everything that adds volume: "3 × 2 × 3-1/2 device, 3 gangs + ring". */
 export function describeBox(selection: BoxSelection): string {
   const gangCount = getBoxGangCount(selection);
-  const gangs = gangCount > 1 ? `, ${gangCount} gangs` : '';
+  const gangs = gangCount > 1 ? `, ${gangCount}\u00a0gangs` : '';
   const ring = selection.extensionVolumeIn3 > 0 ? ' + ring' : '';
   return `${getBoxName(selection)}${gangs}${ring}`;
 }

@@ -19,7 +19,7 @@ export const VOLUME_ERROR_MESSAGES: Record<VolumeErrorCode, string> = {
   empty: 'Enter the volume marked on the box.',
   notDecimal:
     'Enter a decimal number like 18.5, with no fraction, space, letter or thousands comma.',
-  outOfRange: `Volume must be greater than 0 and at most ${MAX_VOLUME_IN3} in³.`,
+  outOfRange: `Must be greater than 0 and at most ${MAX_VOLUME_IN3} in³.`,
 };
 
 export const RING_ERROR_MESSAGES: Record<VolumeErrorCode, string> = {

@@ -10,7 +10,7 @@ import type { PdfExporter } from '../src/services/PdfExporter';
 import type { Services } from '../src/services/Services';
 import { STORAGE_KEYS } from '../src/storage/storageKeys';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   storage: MemoryStorage;
   billing: FakeBilling;
   network: FakeNetwork;

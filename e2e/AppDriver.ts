@@ -13,7 +13,6 @@ export const PHONES = {
 /** Drives the exported preview as a user does. */
 export class AppDriver {
   page;
-  tapCount = 0;
 
   constructor(page) {
     this.page = page;
@@ -60,12 +59,11 @@ export class AppDriver {
     for (const name of names) await this.getControl(name).tap();
   }
 
-  /** Fails unless each control is wholly on screen without scrolling. Counts the taps. */
+  /** Fails unless each control is wholly on screen without scrolling. */
   async tapWithoutScrolling(...names) {
     for (const name of names) {
       await expect(this.getControl(name)).toBeInViewport({ ratio: 1 });
       await this.tapControls(name);
-      this.tapCount += 1;
     }
   }
 

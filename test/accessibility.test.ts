@@ -27,8 +27,12 @@ describe('screen reader', () => {
   test.each([
     ['a status change', ['Add 12/2 cable'], 'FAIL. Over by 1.50 in³'],
     ['an inline error', ['Change box', 'Use volume'], 'Enter the volume marked on the box.'],
-    ['a change to the contents', ['Increase 12 AWG'], expect.stringMatching(/^5\s×\s12\sAWG/)],
-    ['a toast', ['Reset'], 'Calculator cleared'],
+    [
+      'a change to the contents',
+      ['Increase 12 AWG'],
+      expect.stringMatching(/^Needs 20.25 in³. 5\s×\s12\sAWG/),
+    ],
+    ['a toast', ['Reset'], 'Calculator cleared. Undo is available.'],
   ])('%s is announced', async (_description, names, expectedAnnouncement) => {
     await renderApp({ form: FORMS.pass });
     await tapControls(...names);
@@ -58,14 +62,21 @@ describe('screen reader', () => {
 });
 
 describe('text size', () => {
-  beforeEach(() => renderApp({ form: FORMS.fail, window: { fontScale: 2 } }));
+  const window = { fontScale: 2 };
 
-  test('the panel scales to 130%', () => {
-    const texts = within(screen.getByTestId('summary-panel')).getAllByText(/./);
-    expect(new Set(texts.map((text) => text.props.maxFontSizeMultiplier))).toEqual(new Set([1.3]));
-  });
+  test.each(['empty', 'noItems', 'pass', 'fail'])(
+    'the %s panel scales to 130%%',
+    async (formName) => {
+      await renderApp({ form: FORMS[formName], window });
+      const texts = within(screen.getByTestId('summary-panel')).getAllByText(/./);
+      expect(new Set(texts.map((text) => text.props.maxFontSizeMultiplier))).toEqual(
+        new Set([1.3]),
+      );
+    },
+  );
 
-  test('the form scales to 200% with no line limit', () => {
+  test('the form scales to 200% with no line limit', async () => {
+    await renderApp({ window });
     expect(screen.getByText('Equipment grounds')).toHaveProp('maxFontSizeMultiplier', 2);
     expect(screen.getByText('Equipment grounds')).not.toHaveProp('numberOfLines');
   });

@@ -56,6 +56,12 @@ test('contents entered first size each box', async () => {
   expect(getControl('4 × 2-1/8 square')).toHaveTextContent(/Fits/);
 });
 
+test('a need that is displayed rounded down has its exact figure', async () => {
+  await renderApp({ form: FORMS.ringFail });
+  await tapControls('Change box');
+  expect(screen.getByText('Exactly 27.5625 in³')).toBeOnTheScreen();
+});
+
 test('a box that keeps the ring shows its total', async () => {
   await renderApp({ form: FORMS.ringFail });
   await tapControls('Change box');

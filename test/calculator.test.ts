@@ -24,6 +24,7 @@ describe('summary panel', () => {
     ['pass', ['PASS', '3.00 in³', '1 more 12 AWG wire']],
     ['ringPass', ['PASS', '34.31 in³', '30.30 + 6.00 ring = 36.30 in³']],
     ['fail', ['FAIL', '24.75 in³', '4-11/16 × 1-1/4', '4 × 2-1/8']],
+    ['ringFail', ['FAIL', '21.00 + 3.50 ring = 24.50 in³']],
     ['tinyExcess', ['FAIL', '>100%']],
     ['onlyGangedBoxFits', ['Best match · 3 gangs', '1.50 in³ ring']],
     ['onlyRingFits', [/^No standard box fits/, '7.50 in³ ring']],
@@ -76,6 +77,12 @@ describe('form', () => {
     await renderApp({ form: FORMS.pass });
     await tapControls('Remove Device 1');
     expectPanelTexts('13.50 in³');
+  });
+
+  test('a selected device size is questioned once a larger cable is added', async () => {
+    await renderApp({ form: FORMS.pass });
+    await tapControls('12 AWG for Device 1', 'Add 10/2 cable');
+    expect(screen.getByText(/^If 10 AWG wire connects to a device/)).toBeOnTheScreen();
   });
 
   test('device warnings do not affect the status', async () => {

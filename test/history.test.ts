@@ -5,6 +5,7 @@ import { createRecord } from './fixtures/createRecord';
 import { FORMS } from './fixtures/forms';
 import {
   advanceTime,
+  createServices,
   expectPanelTexts,
   expectTexts,
   fireControlEvent,
@@ -172,6 +173,14 @@ describe('deleting', () => {
     expect(queryControl('Undo')).toBeNull();
   });
 
+  test('a backup can be erased when no record is left', async () => {
+    const services = createServices({ scenario: 'pro' });
+    services.storage.values.set('history.v1.backup.0', '[{');
+    await renderApp({ services });
+    await tapControls('Settings', 'Delete all calculations', 'Delete all');
+    expect(services.storage.values.has('history.v1.backup.0')).toBe(false);
+  });
+
   test('a failed delete keeps the row', async () => {
     await openHistory({ scenario: 'storage-failure' });
     await tapControls('Delete Bath');
@@ -179,11 +188,20 @@ describe('deleting', () => {
     expect(getControl('Bath')).toBeOnTheScreen();
   });
 
-  test('a failed undo can be retried', async () => {
+  test('Undo returns after another toast has covered it', async () => {
+    const services = await openHistory();
+    await tapControls('Delete Bath', 'Calculator', 'Details');
+    await advanceTime(5000);
+    await tapControls('History', 'Undo');
+    expect(readStoredTitles(services)).toEqual(TITLES);
+  });
+
+  test('a failed undo can be retried at any later time', async () => {
     const services = await openHistory();
     await tapControls('Delete Bath');
     services.storage.unwritableKeys = ['history.v1'];
     await tapControls('Undo');
+    await advanceTime(60_000);
     services.storage.unwritableKeys = [];
     await tapControls('Retry');
     expect(readStoredTitles(services)).toEqual(TITLES);

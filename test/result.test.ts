@@ -56,6 +56,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('the screen closes if a toast’s Undo restores a form with a missing size', async () => {
+  await renderApp({ form: FORMS.missingSize });
+  await tapControls('Reset', 'Add 12/2 cable', 'Details', 'Undo');
+  expectPanelTexts('Which wire size?');
+});
+
 describe('recommendations', () => {
   test('a ganged best match applies its gang count', async () => {
     await openResult(FORMS.onlyGangedBoxFits);

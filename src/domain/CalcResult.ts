@@ -1,7 +1,7 @@
 import type { Awg } from './conductorSizes';
 
 export type Verdict = 'pass' | 'fail';
-export type FillStatus = Verdict | 'empty';
+type FillStatus = Verdict | 'empty';
 
 export type LineKind =
   | 'conductors'

@@ -1,9 +1,9 @@
 import type { CalcInput } from './CalcInput';
 import type { FillLine } from './CalcResult';
+import { calculateGroundingFill } from './calculateGroundingFill';
 import { listEnteredSizes, type Awg } from './conductorSizes';
 import { createLine } from './fillLines';
 import { findFittingSize } from './findFittingSize';
-import { calculateGroundingFill } from './groundingFill';
 
 /** 314.16(B)(1): one allowance per conductor. */
 function calculateConductorFill({ conductors }: CalcInput): FillLine[] {

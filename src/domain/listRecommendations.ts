@@ -7,7 +7,7 @@ import { roundUp } from './rounding';
 import { selectBox } from './selectBox';
 import { findBox, type BoxSize } from './standardBoxes';
 
-export type BoxWarning = 'cannotMountDevices' | 'otherCategory';
+type BoxWarning = 'cannotMountDevices' | 'otherCategory';
 
 export interface BoxRecommendation {
   kind: 'suggested' | 'bestMatch';

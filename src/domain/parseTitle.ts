@@ -1,6 +1,6 @@
-export const MAX_TITLE_LENGTH = 60;
+const MAX_TITLE_LENGTH = 60;
 
-export type ParsedTitle = { title: string } | { errorMessage: string };
+type ParsedTitle = { title: string } | { errorMessage: string };
 
 /** Trims `text` and checks its length in code points. Text that is too long is never cut. */
 export function parseTitle(text: string): ParsedTitle {

@@ -13,7 +13,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { form: EMPTY_FORM, recordId: null };
 
-export interface CalculatorState {
+interface CalculatorState {
   draft: Draft;
   /** Oldest first. */
   undoStack: Draft[];

@@ -61,10 +61,10 @@ function addCable(form: CalcForm, cable: Cable): CalcForm {
 }
 
 function stepCount(form: CalcForm, field: CountField, delta: number): CalcForm {
-  const stepped = { ...form, [field]: clampValue(form[field] + delta, 0, MAX_COUNT) };
+  const updatedForm = { ...form, [field]: clampValue(form[field] + delta, 0, MAX_COUNT) };
   const hasSize = field !== 'fixtureStuds' && field !== 'hickeys';
-  if (hasSize && stepped[field] === 0) stepped[SIZE_FIELD_BY_COUNT_FIELD[field]] = null;
-  return stepped;
+  if (hasSize && updatedForm[field] === 0) updatedForm[SIZE_FIELD_BY_COUNT_FIELD[field]] = null;
+  return updatedForm;
 }
 
 export function canAddDevice(devices: Device[]): boolean {

@@ -67,6 +67,8 @@ export function HistoryProvider({ children }: PropsWithChildren): ReactNode {
       showToast({
         message: `Couldn’t bring back “${deletion.record.title}”`,
         action: { label: 'Retry', run: () => undoDeletion(deletion) },
+        // This toast holds the only copy of the record.
+        isPersistent: true,
       });
     });
   }

@@ -5,16 +5,6 @@ import { BillingError } from '../services/Billing';
 
 export const STORE_TIMEOUT_MS = 15_000;
 
-export const STORE_MESSAGES: Record<StoreOutcome, string | null> = {
-  bought: null,
-  cancelled: null,
-  restored: 'Pro is restored.',
-  nothingToRestore: 'Nothing to restore. This store account has no Cubicwire Pro purchase.',
-  revoked: 'The store no longer lists your Pro purchase. Your saved calculations are kept.',
-  pending: 'Payment pending. Pro unlocks by itself once the store confirms it.',
-  unavailable: 'Store unavailable, try again later',
-};
-
 export type StoreRequest = 'buy' | 'restore';
 
 interface StoreRequestValue {

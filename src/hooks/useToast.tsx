@@ -19,6 +19,8 @@ const ACTION_TOAST_DURATION_MS = 8_000;
 interface Toast {
   message: string;
   action?: { label: string; run: () => void };
+  /** Stays until its action is run. */
+  isPersistent?: boolean;
 }
 
 interface ToastState {
@@ -33,20 +35,33 @@ interface ToastState {
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
 const ToastStateContext = createContext<ToastState | null>(null);
 
+function keepActionToasts(toasts: Toast[]): Toast[] {
+  return toasts.filter((toast) => toast.action);
+}
+
+function keepPersistentToasts(toasts: Toast[]): Toast[] {
+  return toasts.filter((toast) => toast.isPersistent);
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toasts, setToasts] = useState<Toast[]>([]);
   const [outletIds, setOutletIds] = useState<string[]>([]);
   const visibleToast = toasts.at(-1);
 
   const showToast = useCallback((toast: Toast) => {
-    setToasts((earlierToasts) => [...earlierToasts.filter(({ action }) => action), toast]);
+    setToasts((earlierToasts) => [...keepActionToasts(earlierToasts), toast]);
   }, []);
 
   useEffect(() => {
     if (!visibleToast) return;
-    AccessibilityInfo.announceForAccessibility(visibleToast.message);
-    const durationMs = visibleToast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => setToasts([]), durationMs);
+    const { message, action, isPersistent } = visibleToast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} is available.` : message,
+    );
+    if (isPersistent) return;
+    const timer = action
+      ? setTimeout(() => setToasts(keepPersistentToasts), ACTION_TOAST_DURATION_MS)
+      : setTimeout(() => setToasts(keepActionToasts), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [visibleToast]);
 

@@ -4,7 +4,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabRoutes } from './routes';
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   History: RotateCcwClock,
   Settings,
 };
+
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +44,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         return (
           <Control
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             accessibilityLabel={name}
             aria-selected={isSelected}
             onPress={selectTab}

@@ -15,6 +15,7 @@ import { BOX_CATEGORY_ORDER } from '../domain/boxCategories';
 import { hasCompleteTotal } from '../domain/calculateFill';
 import type { BoxChoice } from '../domain/selectBox';
 import type { CountingTopic } from '../domain/text/countingGuides';
+import { describeExactMinimum } from '../domain/text/describeResult';
 import { formatVolume } from '../domain/text/formatNumbers';
 import { useCalculator, useCalculatorDispatch } from '../hooks/useCalculator';
 import { useCloseScreen } from '../hooks/useCloseScreen';
@@ -26,6 +27,8 @@ export function BoxPickerScreen(): ReactNode {
   const { input, result } = useCalculator().evaluation;
   const dispatch = useCalculatorDispatch();
   const [guideTopic, setGuideTopic] = useState<CountingTopic | null>(null);
+  const isTotalKnown = hasCompleteTotal(input, result.lines);
+  const exactMinimum = describeExactMinimum(result);
 
   function chooseBox(choice: BoxChoice): void {
     dispatch({ type: 'selectBox', choice });
@@ -44,11 +47,18 @@ export function BoxPickerScreen(): ReactNode {
       </ScreenTitle>
       <ScrollArea contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}>
         <View style={styles.introduction}>
-          <AppText color="textMuted">
-            {hasCompleteTotal(input, result.lines)
-              ? `Your contents need ${formatVolume(result.requiredIn3)}`
-              : 'Sizes are in inches'}
-          </AppText>
+          <View>
+            <AppText color="textMuted">
+              {isTotalKnown
+                ? `Your contents need ${formatVolume(result.requiredIn3)}`
+                : 'Sizes are in inches'}
+            </AppText>
+            {isTotalKnown && exactMinimum && (
+              <AppText size="caption" color="textMuted">
+                {exactMinimum}
+              </AppText>
+            )}
+          </View>
           <HowToCountButton topic="box volume" onOpenGuide={setGuideTopic} />
         </View>
         <CustomVolumeCard

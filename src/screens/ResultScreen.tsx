@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Share from 'lucide-react-native/icons/share';
@@ -17,6 +17,7 @@ import { OverfillSection } from '../components/result/OverfillSection';
 import { ResultPanel } from '../components/result/ResultPanel';
 import { RingSheet } from '../components/sheets/RingSheet';
 import { TitleSheet } from '../components/sheets/TitleSheet';
+import { hasCompleteTotal } from '../domain/calculateFill';
 import type { Recommendation } from '../domain/listRecommendations';
 import { describeBox } from '../domain/text/describeBox';
 import { useBoxChanges } from '../hooks/useBoxChanges';
@@ -42,10 +43,16 @@ export function ResultScreen(): ReactNode {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [status]);
 
+  // A toast's Undo can restore an incomplete form, whose partial total must not be shown.
+  const isIncomplete = !hasCompleteTotal(evaluation.input, evaluation.result.lines);
+  useEffect(() => {
+    if (isIncomplete) navigation.dispatch(StackActions.popToTop());
+  }, [isIncomplete, navigation]);
+
   function applyWithUndo(recommendation: Recommendation): void {
     applyRecommendation(recommendation);
-    if (recommendation.kind !== 'ring')
-      showUndoToast(`Changed to ${describeBox(recommendation.appliedInput)}`);
+    if (recommendation.kind === 'ring') return;
+    showUndoToast(`Passes with ${describeBox(recommendation.appliedInput)}`);
   }
 
   const footer = (

@@ -14,6 +14,7 @@ import { ScreenTitle } from '../components/common/ScreenTitle';
 import { ScrollArea } from '../components/common/ScrollArea';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { ValueRow } from '../components/common/ValueRow';
+import { STORE_MESSAGES } from '../components/pro/storeMessages';
 import { ActionRow } from '../components/settings/ActionRow';
 import { ProStatusRow } from '../components/settings/ProStatusRow';
 import { ThemeSelector } from '../components/settings/ThemeSelector';
@@ -22,7 +23,7 @@ import { EDITION_LABEL } from '../domain/text/messages';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useHistory } from '../hooks/useHistory';
 import { useSettings } from '../hooks/useSettings';
-import { STORE_MESSAGES, useStoreRequest } from '../hooks/useStoreRequest';
+import { useStoreRequest } from '../hooks/useStoreRequest';
 import { useToast } from '../hooks/useToast';
 import { SPACING } from '../theme/tokens';
 

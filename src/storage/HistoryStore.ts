@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { removeHistoryBackups, writeHistoryBackup } from './historyBackups';
+import { hasHistoryBackup, removeHistoryBackups, writeHistoryBackup } from './historyBackups';
 import { parseHistory, type HistoryEntry, type ParsedHistory } from './parseHistory';
 import type { SavedCalc } from './schemas';
 import { STORAGE_KEYS } from './storageKeys';
@@ -17,7 +17,7 @@ export interface HistorySnapshot {
   status: 'loading' | 'ready' | 'readFailed';
   /** Newest first. */
   records: SavedCalc[];
-  /** Storage also holds an invalid record or corrupt text. */
+  /** Storage also holds an invalid record, corrupt text or a backup of such text. */
   hasInvalidData: boolean;
 }
 
@@ -37,6 +37,7 @@ export class HistoryStore {
   private readonly enqueue = pLimit(1);
   /** Validation is most of the cost of a change, so unchanged text is not parsed again. */
   private cache: { text: string | null; history: ParsedHistory } | null = null;
+  private hasBackup = false;
 
   constructor(storage: KeyValueStorage, onChange: (snapshot: HistorySnapshot) => void) {
     this.storage = storage;
@@ -47,6 +48,7 @@ export class HistoryStore {
   loadRecords(): Promise<boolean> {
     return this.enqueue(async () => {
       try {
+        this.hasBackup = await hasHistoryBackup(this.storage);
         this.publishSnapshot(await this.readHistory());
         return true;
       } catch {
@@ -93,6 +95,7 @@ export class HistoryStore {
   deleteAllRecords(): Promise<void> {
     return this.enqueue(async () => {
       await removeHistoryBackups(this.storage);
+      this.hasBackup = false;
       await this.storage.removeItem(STORAGE_KEYS.history);
       this.publishSnapshot({ entries: [], corruptText: null });
     });
@@ -117,7 +120,10 @@ export class HistoryStore {
       if (byteCount > maxByteCount) {
         throw new HistoryFullError(`byteCount=${byteCount} exceeds maxByteCount=${maxByteCount}`);
       }
-      if (corruptText !== null) await writeHistoryBackup(this.storage, corruptText);
+      if (corruptText !== null) {
+        await writeHistoryBackup(this.storage, corruptText);
+        this.hasBackup = true;
+      }
       await this.storage.setItem(STORAGE_KEYS.history, text);
       this.cache = { text, history: { entries, corruptText: null } };
       this.publishSnapshot(this.cache.history);
@@ -127,7 +133,8 @@ export class HistoryStore {
 
   private publishSnapshot({ entries, corruptText }: ParsedHistory): void {
     const records = entries.filter((entry) => entry.isValid).map((entry) => entry.value);
-    const hasInvalidData = corruptText !== null || records.length < entries.length;
+    const hasInvalidData =
+      this.hasBackup || corruptText !== null || records.length < entries.length;
     this.onChange({ status: 'ready', records, hasInvalidData });
   }
 }

@@ -15,6 +15,10 @@ async function readBackups(storage: KeyValueStorage): Promise<string[]> {
   }
 }
 
+export async function hasHistoryBackup(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getItem(getBackupKey(0))) !== null;
+}
+
 export async function writeHistoryBackup(storage: KeyValueStorage, text: string): Promise<void> {
   const backups = await readBackups(storage);
   if (!backups.includes(text)) await storage.setItem(getBackupKey(backups.length), text);

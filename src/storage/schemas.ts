@@ -5,7 +5,6 @@ import { MAX_COUNT, MAX_DEVICE_COUNT, MAX_GANG_COUNT, MAX_VOLUME_IN3 } from '../
 import { AWG_SIZES } from '../domain/conductorSizes';
 import { parseTitle } from '../domain/parseTitle';
 import { STANDARD_BOXES } from '../domain/standardBoxes';
-import { EDITION_LABEL } from '../domain/text/messages';
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_COUNT));
 const gangCountSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_GANG_COUNT));
@@ -66,7 +65,7 @@ export const savedCalcSchema = v.object({
   updatedAt: timestampSchema,
   input: inputSchema,
   result: resultSchema,
-  editionLabel: v.literal(EDITION_LABEL),
+  editionLabel: v.literal('2023'),
 });
 
 export const draftSchema = v.object({ form: inputSchema, recordId: v.nullable(v.string()) });

@@ -12,26 +12,7 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { Control } from '../common/Control';
 import { FittedText } from '../common/FittedText';
 import { Icon } from '../common/Icon';
-import { AppMark } from '../drawings/AppMark';
 import { BoxDrawing, getDrawingName } from '../drawings/BoxDrawing';
-
-/** The panel's first row while there is no box. */
-export function BrandHeader({ caption }: { caption: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={[styles.identity, styles.brand]}>
-      <AppMark size={40} />
-      <View style={styles.labels}>
-        <FittedText size="label" weight="bold" color="onPanel">
-          Cubicwire
-        </FittedText>
-        <FittedText size="caption" color="onPanelMuted">
-          {caption}
-        </FittedText>
-      </View>
-    </View>
-  );
-}
 
 /** The selection's fields are separate props, so that a change to the contents skips this row. */
 interface BoxHeaderProps extends BoxSelection {
@@ -84,7 +65,6 @@ export const BoxHeader = memo(function BoxHeader({
 
 const useStyles = createStylesHook((colors) => ({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  brand: { gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   ringButton: {

@@ -14,12 +14,16 @@ export interface SectionProps {
   onOpenGuide: (topic: CountingTopic) => void;
 }
 
-interface HeaderProps extends Pick<SectionProps, 'onOpenGuide'> {
+interface FormSectionHeaderProps extends Pick<SectionProps, 'onOpenGuide'> {
   title: string;
   topic: CountingTopic;
 }
 
-const Header = memo(function Header({ title, topic, onOpenGuide }: HeaderProps): ReactNode {
+const FormSectionHeader = memo(function FormSectionHeader({
+  title,
+  topic,
+  onOpenGuide,
+}: FormSectionHeaderProps): ReactNode {
   return (
     <SectionHeader title={title}>
       <HowToCountButton topic={topic} onOpenGuide={onOpenGuide} />
@@ -30,10 +34,10 @@ const Header = memo(function Header({ title, topic, onOpenGuide }: HeaderProps):
 export function FormSection({
   children,
   ...headerProps
-}: PropsWithChildren<HeaderProps>): ReactNode {
+}: PropsWithChildren<FormSectionHeaderProps>): ReactNode {
   return (
     <>
-      <Header {...headerProps} />
+      <FormSectionHeader {...headerProps} />
       <Card>{children}</Card>
     </>
   );

@@ -13,7 +13,7 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { Control } from '../common/Control';
 import { FittedText } from '../common/FittedText';
 import { Icon } from '../common/Icon';
-import { useTileStyles } from '../panel/FigureTile';
+import { useTileStyles } from '../panel/useTileStyles';
 
 const ACTION_NAMES = {
   suggested: 'Use suggested box',
@@ -21,12 +21,15 @@ const ACTION_NAMES = {
   ring: 'Keep this box',
 };
 
-function getTileText(recommendation: Recommendation): { caption: string; value: string } {
+function getTileText(
+  recommendation: Recommendation,
+  input: CalcInput,
+): { caption: string; value: string } {
   if (recommendation.kind === 'ring') {
-    return {
-      caption: 'Keep this box',
-      value: `${formatVolume(recommendation.totalVolumeIn3)} ring`,
-    };
+    const volume = formatVolume(recommendation.totalVolumeIn3);
+    return input.extensionVolumeIn3 > 0
+      ? { caption: 'More ring volume', value: `${volume} total` }
+      : { caption: 'Keep this box', value: `${volume} ring` };
   }
   const { kind, box, choice } = recommendation;
   const type =
@@ -54,7 +57,7 @@ export function RecommendationTile({
 }: RecommendationTileProps): ReactNode {
   const styles = useStyles();
   const tileStyles = useTileStyles();
-  const { caption, value } = getTileText(recommendation);
+  const { caption, value } = getTileText(recommendation, input);
   const { title, detail, warning } = describeRecommendation(recommendation, input);
   const valueColor = isPrimary ? 'onAccent' : 'accent';
   return (

@@ -1,8 +1,8 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BoxHeader, BrandHeader } from './BoxHeader';
+import { BoxHeader } from './BoxHeader';
+import { BrandHeader } from './BrandHeader';
 import { FillReadout } from './FillReadout';
 import { SummaryTiles } from './SummaryTiles';
 import { hasBox } from '../../domain/boxVolume';
@@ -13,11 +13,11 @@ import { formatVolume } from '../../domain/text/formatNumbers';
 import { CODE_REFERENCE } from '../../domain/text/messages';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
-import { Button } from '../common/Button';
 import { FittedText } from '../common/FittedText';
-import { TILE_HEIGHT, useTileStyles } from '../panel/FigureTile';
+import { ChooseBoxButton } from '../panel/ChooseBoxButton';
 import { FillBar, type BarSegment } from '../panel/FillBar';
 import { Panel } from '../panel/Panel';
+import { TILE_HEIGHT, useTileStyles } from '../panel/useTileStyles';
 import { VERDICT_APPEARANCE } from '../panel/verdictAppearance';
 
 /** What there is to say about the contents without a verdict; null if there are none. */
@@ -56,15 +56,7 @@ export function SummaryPanel({
   const { input, result } = evaluation;
   const isBoxChosen = hasBox(input);
   const progress = describeProgress(evaluation);
-  const chooseBoxButton = (
-    <Button
-      label="Choose a box"
-      variant="accent"
-      trailingIcon={ArrowRight}
-      onPress={onChooseBox}
-      style={styles.button}
-    />
-  );
+  const chooseBoxButton = <ChooseBoxButton onPress={onChooseBox} />;
 
   function renderHeadline(): ReactNode {
     if (result.status !== 'empty') return <FillReadout result={result} verdict={result.status} />;
@@ -111,5 +103,4 @@ export function SummaryPanel({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: 6 },
-  button: { flex: 1, alignSelf: 'stretch', minHeight: MIN_TARGET_SIZE },
 });

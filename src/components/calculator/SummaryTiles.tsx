@@ -9,7 +9,8 @@ import { describeRemainingCapacity } from '../../domain/text/describeResult';
 import { formatSpareVolume } from '../../domain/text/formatNumbers';
 import { NO_STANDARD_BOX_MESSAGE } from '../../domain/text/messages';
 import { FittedText } from '../common/FittedText';
-import { FigureTile, useTileStyles } from '../panel/FigureTile';
+import { FigureTile } from '../panel/FigureTile';
+import { useTileStyles } from '../panel/useTileStyles';
 
 const TILE_COUNT = 2;
 

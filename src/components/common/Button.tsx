@@ -26,6 +26,7 @@ export interface ButtonProps {
   trailingIcon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +39,7 @@ export function Button({
   trailingIcon,
   isBusy = false,
   isDisabled = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -61,7 +63,7 @@ export function Button({
         size="label"
         weight="bold"
         color={foreground}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </FittedText>

@@ -5,17 +5,16 @@ import { AppText } from './AppText';
 import { Notice } from './Notice';
 import { Stack } from './Stack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { CONTROL_HEIGHT, FONT_SIZES, MAX_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   accessibilityLabel: string;
   errorMessage: string | null;
   unit?: string;
-  /** A button beside the field. */
+  /** A button beside the field, where the keyboard cannot cover one without the other. */
   action?: ReactNode;
 }
 
@@ -29,13 +28,12 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
 
   return (
     <Stack gap="sm">
-      <Stack gap="sm" style={!isLargeText && styles.horizontal}>
+      <Stack gap="sm" style={styles.horizontal}>
         <View
           style={[
             styles.frame,
@@ -70,8 +68,7 @@ export function TextField({
 const useStyles = createStylesHook((colors) => ({
   horizontal: { flexDirection: 'row' },
   frame: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: BORDER_WIDTH,

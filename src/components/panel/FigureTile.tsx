@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../theme/createStylesHook';
-import { RADII, SPACING } from '../../theme/tokens';
+import { useTileStyles } from './useTileStyles';
 import { FittedText } from '../common/FittedText';
 
 interface FigureTileProps {
@@ -24,18 +23,3 @@ export function FigureTile({ label, value, isWide }: FigureTileProps): ReactNode
     </View>
   );
 }
-
-export const TILE_HEIGHT = 56;
-
-export const useTileStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm, minHeight: TILE_HEIGHT, marginTop: 14 },
-  wide: { flex: 1.5 },
-  tile: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.md,
-    backgroundColor: colors.panelRaised,
-  },
-}));

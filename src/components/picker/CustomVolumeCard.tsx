@@ -48,7 +48,14 @@ export function CustomVolumeCard({
         errorMessage={errorCode && VOLUME_ERROR_MESSAGES[errorCode]}
         onChangeText={changeText}
         onSubmitEditing={submitVolume}
-        action={<Button label="Use volume" variant="accent" onPress={submitVolume} />}
+        action={
+          <Button
+            label="Use volume"
+            variant="accent"
+            onPress={submitVolume}
+            style={styles.button}
+          />
+        }
       />
       <View style={styles.chips}>
         {COMMON_PLASTIC_BOX_VOLUMES_IN3.map((volumeIn3) => {
@@ -78,6 +85,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.lg,
   },
+  button: { maxWidth: '45%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,

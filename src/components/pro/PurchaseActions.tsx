@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { STORE_MESSAGES } from './storeMessages';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { StoreOutcome } from '../../hooks/useEntitlement';
 import type { ProPrice } from '../../hooks/useProPrice';
-import { STORE_MESSAGES, type StoreRequest } from '../../hooks/useStoreRequest';
+import type { StoreRequest } from '../../hooks/useStoreRequest';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

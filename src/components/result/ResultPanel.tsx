@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,12 +11,13 @@ import { VERDICT_LABELS } from '../../domain/text/messages';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { FittedText } from '../common/FittedText';
 import { Icon } from '../common/Icon';
-import { FigureTile, useTileStyles } from '../panel/FigureTile';
+import { ChooseBoxButton } from '../panel/ChooseBoxButton';
+import { FigureTile } from '../panel/FigureTile';
 import { FillBar } from '../panel/FillBar';
 import { ScrollingPanel } from '../panel/Panel';
+import { useTileStyles } from '../panel/useTileStyles';
 import { VERDICT_APPEARANCE } from '../panel/verdictAppearance';
 
 function Headline({ input, result }: Evaluation): ReactNode {
@@ -70,13 +70,7 @@ export function ResultPanel({ evaluation, onChooseBox }: ResultPanelProps): Reac
       <FillBar result={result} segments={groupLinesByColor(result.lines)} />
       <View style={tileStyles.row}>
         {result.status === 'empty' ? (
-          <Button
-            label="Choose a box"
-            variant="accent"
-            trailingIcon={ArrowRight}
-            onPress={onChooseBox}
-            style={styles.button}
-          />
+          <ChooseBoxButton onPress={onChooseBox} />
         ) : (
           <>
             <FigureTile label="Required volume" value={formatVolume(result.requiredIn3)} />
@@ -94,5 +88,4 @@ const styles = StyleSheet.create({
   summary: { flexShrink: 1, gap: 2, paddingBottom: SPACING.md },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   requiredVolume: { gap: 2, marginBottom: SPACING.lg },
-  button: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { stepGangCount } from '../../domain/reduceForm';
 import { describeBoxVolume } from '../../domain/text/describeBox';
 import { formatExactDecimal, formatVolume } from '../../domain/text/formatNumbers';
 import { RING_ERROR_MESSAGES } from '../../domain/text/messages';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { useVolumeInput } from '../../hooks/useVolumeInput';
 import { SPACING } from '../../theme/tokens';
@@ -26,9 +27,11 @@ function VolumePreview({ input }: { input: CalcInput }): ReactNode {
   const caption = ring
     ? `Needs ${formatVolume(ring.totalVolumeIn3)} of rings to pass`
     : 'Box volume';
+  const title = describeBoxVolume(input);
+  useAnnouncement(title);
   return (
     <View style={styles.preview}>
-      <RowLabel title={describeBoxVolume(input)} caption={caption} />
+      <RowLabel title={title} caption={caption} />
       {result.status !== 'empty' && <FitBadge verdict={result.status} />}
     </View>
   );

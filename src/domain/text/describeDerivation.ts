@@ -1,6 +1,6 @@
 import type { CalcInput } from '../CalcInput';
 import type { FillLine } from '../CalcResult';
-import { GROUNDS_PER_ALLOWANCE } from '../groundingFill';
+import { GROUNDS_PER_ALLOWANCE } from '../calculateGroundingFill';
 import { formatCount, formatExactDecimal, formatVolume } from './formatNumbers';
 
 function describeGroundRule(groundCount: number, { awg }: FillLine): string {

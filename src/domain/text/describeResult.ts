@@ -1,8 +1,8 @@
 import { TOLERANCE_IN3 } from '../boxVolume';
 import type { CalcResult } from '../CalcResult';
+import { calculateGroundingFill } from '../calculateGroundingFill';
 import { findLargestConductorRow, getConductorVolume } from '../conductorSizes';
 import type { Evaluation } from '../evaluateForm';
-import { calculateGroundingFill } from '../groundingFill';
 import { roundHalfUp } from '../rounding';
 import {
   formatCount,

@@ -22,7 +22,7 @@ export function CalculatorFooter({ onReset }: { onReset: () => void }): ReactNod
   const { startSave, titleSheetProps } = useSaveCalculation();
 
   // Stable identities keep the buttons from rendering on every change to the form.
-  const saveCalculation = useLatestCallback(startSave);
+  const requestSave = useLatestCallback(startSave);
 
   const resetForm = useLatestCallback(() => {
     onReset();
@@ -39,7 +39,7 @@ export function CalculatorFooter({ onReset }: { onReset: () => void }): ReactNod
 
   return (
     <>
-      <CalculatorActions onReset={resetForm} onSave={saveCalculation} onOpenDetails={openDetails} />
+      <CalculatorActions onReset={resetForm} onSave={requestSave} onOpenDetails={openDetails} />
       <AdSlot />
       {titleSheetProps && <TitleSheet {...titleSheetProps} />}
     </>

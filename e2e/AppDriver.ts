@@ -13,6 +13,7 @@ export const PHONES = {
 /** Drives the exported preview as a user does. */
 export class AppDriver {
   page;
+  session;
 
   constructor(page) {
     this.page = page;
@@ -22,8 +23,8 @@ export class AppDriver {
   async openApp({ scenario = 'free', phone = PHONES.regular, form, records, isPro } = {}) {
     const { width, height, insets } = phone;
     await this.page.setViewportSize({ width, height });
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    this.session = await this.page.context().newCDPSession(this.page);
+    await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const entries = [
       [STORAGE_KEYS.draft, form && { form, recordId: null }],
       [STORAGE_KEYS.history, records],
@@ -67,17 +68,33 @@ export class AppDriver {
     }
   }
 
-  async holdControl(name, durationMs = 800) {
-    await this.getControl(name).click({ delay: durationMs });
+  /** The control's center, once it can take a touch. */
+  async findTouchPoint(name) {
+    await this.getControl(name).hover({ trial: true });
+    const { x, y, width, height } = await this.getControl(name).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  async dispatchTouch(type, ...touchPoints) {
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  async holdControl(name) {
+    await this.dispatchTouch('touchStart', await this.findTouchPoint(name));
+    await this.page.waitForTimeout(1000);
+    await this.dispatchTouch('touchEnd');
   }
 
   async swipeRow(name, distance) {
-    const { x, y, width, height } = await this.getControl(name).boundingBox();
-    const [startX, centerY] = [x + width - 20, y + height / 2];
-    await this.page.mouse.move(startX, centerY);
-    await this.page.mouse.down();
-    await this.page.mouse.move(startX - distance, centerY, { steps: 12 });
-    await this.page.mouse.up();
+    const { x, y } = await this.findTouchPoint(name);
+    const startX = x + distance / 2;
+    await this.dispatchTouch('touchStart', { x: startX, y });
+    for (let offset = 20; offset <= distance; offset += 20) {
+      await this.dispatchTouch('touchMove', { x: startX - offset, y });
+    }
+    // Without a pause the swipe is a fling, and Chromium uses the next tap to stop it.
+    await this.page.waitForTimeout(200);
+    await this.dispatchTouch('touchEnd');
   }
 
   async scrollToHeading(name) {

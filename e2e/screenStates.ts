@@ -10,8 +10,8 @@ const typeText = (name, text) => (app) => app.getControl(name).fill(text);
 const scrollTo = (heading) => (app) => app.scrollToHeading(heading);
 const waitForText = (text) => (app) => expect(app.getText(text)).toBeVisible();
 
-/** Longer than the pressed state of the last tapped control. */
-const SETTLE_DELAY_MS = 250;
+/** Longer than a pressed state and the double-tap guard. */
+const SETTLE_DELAY_MS = 400;
 
 const FORMS_WITHOUT_RESULT = ['empty', 'noItems', 'missingSize'];
 const openPro = tapControls('Settings', 'Get Cubicwire Pro');
@@ -48,7 +48,7 @@ const STATES = [
     steps: [tapControls('Add ring or gang'), typeText('Ring volume', '5 1/2')],
   },
   { name: 'sheet-gangs', form: FORMS.gangedMasonry, steps: [tapControls('Add ring or gang')] },
-  ...['conductors', 'grounds', 'devices', 'fittings'].map((topic) => ({
+  ...['cables', 'conductors', 'grounds', 'devices', 'fittings'].map((topic) => ({
     name: `sheet-guide-${topic}`,
     form: FORMS.pass,
     steps: [tapControls(`How to count ${topic}`)],

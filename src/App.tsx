@@ -11,6 +11,7 @@ import { EMPTY_DRAFT } from './domain/reduceCalculator';
 import { CalculatorProvider } from './hooks/useCalculator';
 import { EntitlementProvider } from './hooks/useEntitlement';
 import { HistoryProvider } from './hooks/useHistory';
+import { LayerProvider } from './hooks/useIsTopLayer';
 import { useLaunchState } from './hooks/useLaunchState';
 import { ServicesContext } from './hooks/useServices';
 import { SettingsProvider } from './hooks/useSettings';
@@ -38,7 +39,9 @@ function AppContent(): ReactNode {
           <HistoryProvider>
             <ErrorBoundary FallbackComponent={ErrorFallback} onReset={() => setHasRestarted(true)}>
               <CalculatorProvider initialDraft={hasRestarted ? EMPTY_DRAFT : launchState.draft}>
-                <RootNavigator />
+                <LayerProvider>
+                  <RootNavigator />
+                </LayerProvider>
               </CalculatorProvider>
             </ErrorBoundary>
           </HistoryProvider>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 
 import { createForm } from '../dev/createForm';
@@ -117,6 +117,7 @@ describe('form', () => {
   });
 
   test.each([
+    ['cables', /print on the jacket/],
     ['conductors', /Pigtails and wire nuts/],
     ['grounds', /grounding pigtail/],
     ['devices', /each yoke/],
@@ -167,9 +168,16 @@ describe('actions', () => {
     expectPanelTexts('Which box are you filling?');
   });
 
-  test('the Reset toast restores the form, even after another tap', async () => {
+  test('the next change dismisses the Reset toast', async () => {
     await renderApp({ form: FORMS.ringPass });
-    await tapControls('Reset', 'Add 14/2 cable', 'Undo');
+    await tapControls('Reset', 'Add 14/2 cable');
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
+  test('the Reset toast restores the form', async () => {
+    await renderApp({ form: FORMS.ringPass });
+    await tapControls('Reset');
+    fireEvent.press(within(screen.getByTestId('toast')).getByLabelText('Undo'));
     expectPanelTexts('34.31 in³', 'PASS');
   });
 

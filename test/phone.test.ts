@@ -115,7 +115,7 @@ describe('Android Back', () => {
 
 describe('a tap outside a sheet', () => {
   const pressScrim = () =>
-    fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+    fireEvent(screen.getByTestId('scrim', { includeHiddenElements: true }), 'responderRelease');
 
   beforeEach(async () => {
     await renderApp({ form: FORMS.pass });

@@ -17,11 +17,13 @@ interface CalculatorState {
   draft: Draft;
   /** Oldest first. */
   undoStack: Draft[];
+  /** The toast that offers to undo the latest change. Any later change clears it. */
+  undoMessage?: string;
 }
 
 export type CalculatorAction =
   /** `isRepeat` marks the repeats of a held stepper, which share one undo step. */
-  | (FormAction & { isRepeat?: boolean })
+  | (FormAction & { isRepeat?: boolean; undoMessage?: string })
   | { type: 'loadDraft'; draft: Draft }
   | { type: 'markSaved'; form: CalcForm; recordId: string }
   | { type: 'undo' };
@@ -49,7 +51,8 @@ export function reduceCalculator(
     default: {
       const draft = { form: reduceForm(state.draft.form, action), recordId: null };
       if (isDeepEqual(draft.form, state.draft.form)) return state;
-      return action.isRepeat ? { ...state, draft } : pushDraft(state, draft);
+      if (action.isRepeat) return { ...state, draft };
+      return { ...pushDraft(state, draft), undoMessage: action.undoMessage };
     }
   }
 }

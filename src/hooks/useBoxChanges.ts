@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useCalculator, useCalculatorDispatch } from './useCalculator';
 import type { RingSheetProps } from '../components/sheets/RingSheet';
 import type { Recommendation } from '../domain/listRecommendations';
+import { describeBox } from '../domain/text/describeBox';
 
 interface BoxChanges {
   applyRecommendation: (recommendation: Recommendation) => void;
@@ -11,7 +12,8 @@ interface BoxChanges {
   ringSheetProps: RingSheetProps | null;
 }
 
-export function useBoxChanges(): BoxChanges {
+/** `hasUndoToast` is for a screen that has no Undo button. */
+export function useBoxChanges({ hasUndoToast }: { hasUndoToast: boolean }): BoxChanges {
   const { evaluation } = useCalculator();
   const dispatch = useCalculatorDispatch();
   const [isRingSheetOpen, setIsRingSheetOpen] = useState(false);
@@ -22,8 +24,10 @@ export function useBoxChanges(): BoxChanges {
 
   /** The app never invents a ring's volume: the user types the marked one. */
   function applyRecommendation(recommendation: Recommendation): void {
-    if (recommendation.kind === 'ring') openRingSheet();
-    else dispatch({ type: 'selectBox', choice: recommendation.choice });
+    if (recommendation.kind === 'ring') return openRingSheet();
+    const { choice, appliedInput } = recommendation;
+    const undoMessage = hasUndoToast ? `Passes with ${describeBox(appliedInput)}` : undefined;
+    dispatch({ type: 'selectBox', choice, undoMessage });
   }
 
   const ringSheetProps = {

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useEffect,
   useReducer,
   type Dispatch,
   type PropsWithChildren,
@@ -9,6 +10,7 @@ import {
 import { useChangeFeedback } from './useChangeFeedback';
 import { useDraftPersistence } from './useDraftPersistence';
 import { useRequiredContext } from './useRequiredContext';
+import { useToast } from './useToast';
 import { evaluateForm, type Evaluation } from '../domain/evaluateForm';
 import { reduceCalculator, type CalculatorAction, type Draft } from '../domain/reduceCalculator';
 
@@ -27,14 +29,23 @@ export function CalculatorProvider({
   initialDraft,
   children,
 }: PropsWithChildren<{ initialDraft: Draft }>): ReactNode {
-  const [{ draft, undoStack }, dispatch] = useReducer(reduceCalculator, {
+  const [{ draft, undoStack, undoMessage }, dispatch] = useReducer(reduceCalculator, {
     draft: initialDraft,
     undoStack: [],
   });
+  const showToast = useToast();
   const evaluation = evaluateForm(draft.form);
 
   useDraftPersistence(draft);
   useChangeFeedback(evaluation);
+
+  useEffect(() => {
+    if (!undoMessage) return;
+    return showToast({
+      message: undoMessage,
+      action: { label: 'Undo', run: () => dispatch({ type: 'undo' }) },
+    });
+  }, [undoMessage, showToast]);
 
   return (
     <DispatchContext value={dispatch}>

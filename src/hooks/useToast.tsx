@@ -2,12 +2,9 @@ import {
   createContext,
   useCallback,
   useEffect,
-  useId,
   useState,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -23,17 +20,16 @@ interface Toast {
   isPersistent?: boolean;
 }
 
-interface ToastState {
-  /** The last toast is visible. Earlier ones have an action that the user can still reach. */
-  toasts: Toast[];
-  setToasts: Dispatch<SetStateAction<Toast[]>>;
-  /** The last outlet to mount is the topmost screen or sheet. */
-  outletIds: string[];
-  setOutletIds: Dispatch<SetStateAction<string[]>>;
+/** Returns a function that dismisses the toast early. */
+type ShowToast = (toast: Toast) => () => void;
+
+interface VisibleToast {
+  toast: Toast | undefined;
+  runAction: () => void;
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
-const ToastStateContext = createContext<ToastState | null>(null);
+const ShowToastContext = createContext<ShowToast | null>(null);
+const VisibleToastContext = createContext<VisibleToast | null>(null);
 
 function keepActionToasts(toasts: Toast[]): Toast[] {
   return toasts.filter((toast) => toast.action);
@@ -44,13 +40,21 @@ function keepPersistentToasts(toasts: Toast[]): Toast[] {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  // The last toast is visible. Earlier ones have an action, such as the Undo of an earlier delete.
   const [toasts, setToasts] = useState<Toast[]>([]);
-  const [outletIds, setOutletIds] = useState<string[]>([]);
   const visibleToast = toasts.at(-1);
 
-  const showToast = useCallback((toast: Toast) => {
-    setToasts((earlierToasts) => [...keepActionToasts(earlierToasts), toast]);
+  const dismissToast = useCallback((toast: Toast | undefined) => {
+    setToasts((currentToasts) => currentToasts.filter((otherToast) => otherToast !== toast));
   }, []);
+
+  const showToast = useCallback(
+    (toast: Toast) => {
+      setToasts((currentToasts) => [...keepActionToasts(currentToasts), toast]);
+      return () => dismissToast(toast);
+    },
+    [dismissToast],
+  );
 
   useEffect(() => {
     if (!visibleToast) return;
@@ -65,35 +69,25 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     return () => clearTimeout(timer);
   }, [visibleToast]);
 
+  function runAction(): void {
+    dismissToast(visibleToast);
+    visibleToast?.action?.run();
+  }
+
   return (
     <ShowToastContext value={showToast}>
-      <ToastStateContext value={{ toasts, setToasts, outletIds, setOutletIds }}>
+      <VisibleToastContext value={{ toast: visibleToast, runAction }}>
         {children}
-      </ToastStateContext>
+      </VisibleToastContext>
     </ShowToastContext>
   );
 }
 
 /** Returns `showToast`, whose identity is stable. */
-export function useToast(): (toast: Toast) => void {
+export function useToast(): ShowToast {
   return useRequiredContext(ShowToastContext);
 }
 
-/** Registers an outlet. Only the topmost outlet receives the toast. */
-export function useToastOutlet(): { toast: Toast | undefined; runAction: () => void } {
-  const { toasts, setToasts, outletIds, setOutletIds } = useRequiredContext(ToastStateContext);
-  const outletId = useId();
-  const toast = outletIds.at(-1) === outletId ? toasts.at(-1) : undefined;
-
-  useEffect(() => {
-    setOutletIds((ids) => [...ids, outletId]);
-    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
-  }, [outletId, setOutletIds]);
-
-  function runAction(): void {
-    setToasts((currentToasts) => currentToasts.filter((other) => other !== toast));
-    toast?.action?.run();
-  }
-
-  return { toast, runAction };
+export function useVisibleToast(): VisibleToast {
+  return useRequiredContext(VisibleToastContext);
 }

@@ -1,14 +1,15 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { ButtonBar } from '../components/common/ButtonBar';
 import { FittedText } from '../components/common/FittedText';
 import { IconButton } from '../components/common/IconButton';
+import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { ScrollArea } from '../components/common/ScrollArea';
 import { PanelToolbar } from '../components/panel/PanelToolbar';
@@ -17,22 +18,19 @@ import { OverfillSection } from '../components/result/OverfillSection';
 import { ResultPanel } from '../components/result/ResultPanel';
 import { RingSheet } from '../components/sheets/RingSheet';
 import { TitleSheet } from '../components/sheets/TitleSheet';
-import { hasCompleteTotal } from '../domain/calculateFill';
-import type { Recommendation } from '../domain/listRecommendations';
-import { describeBox } from '../domain/text/describeBox';
+import { listDeviceWarnings } from '../domain/text/listDeviceWarnings';
 import { useBoxChanges } from '../hooks/useBoxChanges';
 import { useCalculator } from '../hooks/useCalculator';
 import { useCloseScreen } from '../hooks/useCloseScreen';
 import { usePdfExport } from '../hooks/usePdfExport';
 import { useSaveCalculation } from '../hooks/useSaveCalculation';
-import { useUndoToast } from '../hooks/useUndoToast';
+import { SPACING } from '../theme/tokens';
 
 export function ResultScreen(): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { evaluation } = useCalculator();
-  const showUndoToast = useUndoToast();
-  const { applyRecommendation, ringSheetProps } = useBoxChanges();
+  const { applyRecommendation, ringSheetProps } = useBoxChanges({ hasUndoToast: true });
   const { startSave, titleSheetProps } = useSaveCalculation();
   const { exportPdf, isExporting } = usePdfExport();
   const scrollRef = useRef<ScrollView>(null);
@@ -42,18 +40,6 @@ export function ResultScreen(): ReactNode {
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [status]);
-
-  // A toast's Undo can restore an incomplete form, whose partial total must not be shown.
-  const isIncomplete = !hasCompleteTotal(evaluation.input, evaluation.result.lines);
-  useEffect(() => {
-    if (isIncomplete) navigation.dispatch(StackActions.popToTop());
-  }, [isIncomplete, navigation]);
-
-  function applyWithUndo(recommendation: Recommendation): void {
-    applyRecommendation(recommendation);
-    if (recommendation.kind === 'ring') return;
-    showUndoToast(`Passes with ${describeBox(recommendation.appliedInput)}`);
-  }
 
   const footer = (
     <ButtonBar>
@@ -84,8 +70,13 @@ export function ResultScreen(): ReactNode {
       </PanelToolbar>
       <ScrollArea ref={scrollRef}>
         <ResultPanel evaluation={evaluation} onChooseBox={() => navigation.navigate('BoxPicker')} />
+        {listDeviceWarnings(evaluation.input).map((warning) => (
+          <View key={warning} style={styles.warning}>
+            <Notice isFilled tone="warning" message={warning} />
+          </View>
+        ))}
         {status === 'fail' && (
-          <OverfillSection evaluation={evaluation} onApplyRecommendation={applyWithUndo} />
+          <OverfillSection evaluation={evaluation} onApplyRecommendation={applyRecommendation} />
         )}
         <Breakdown evaluation={evaluation} />
       </ScrollArea>
@@ -95,4 +86,4 @@ export function ResultScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ warning: { marginTop: SPACING.md }, button: { flex: 1 } });

@@ -92,7 +92,7 @@ beforeEach(() => {
 });
 
 describe('connection', () => {
-  it.each(['getProduct', 'buy', 'restore'])(
+  test.each(['getProduct', 'buy', 'restore'])(
     '%s rejects with unavailable when connecting fails',
     async (method) => {
       initConnection.mockRejectedValue(createStoreError('init-connection'));
@@ -101,20 +101,20 @@ describe('connection', () => {
     },
   );
 
-  it('treats a false connection result as unavailable', async () => {
+  test('treats a false connection result as unavailable', async () => {
     initConnection.mockResolvedValue(false);
 
     await expectBillingError(billing.restore(), 'unavailable');
   });
 
-  it('retries a failed connection on the next request', async () => {
+  test('retries a failed connection on the next request', async () => {
     initConnection.mockRejectedValueOnce(createStoreError('init-connection'));
     await expectBillingError(billing.getProduct(), 'unavailable');
 
     await expect(billing.getProduct()).resolves.toMatchObject({ productId: PRODUCT_ID });
   });
 
-  it('connects before every request, in case the store disconnected', async () => {
+  test('connects before every request, in case the store disconnected', async () => {
     await billing.getProduct();
     await billing.restore();
 
@@ -123,14 +123,14 @@ describe('connection', () => {
 });
 
 describe('getProduct', () => {
-  it("resolves with the store's localized price for Pro", async () => {
+  test("resolves with the store's localized price for Pro", async () => {
     const product = await billing.getProduct();
 
     expect(fetchProducts).toHaveBeenCalledWith({ skus: [PRODUCT_ID], type: 'in-app' });
     expect(product).toEqual({ productId: PRODUCT_ID, priceString: '4,99 €' });
   });
 
-  it.each([
+  test.each([
     ['null', null],
     ['no product', []],
     ['a product without a price', [{ id: PRODUCT_ID, displayPrice: '' }]],
@@ -140,7 +140,7 @@ describe('getProduct', () => {
     await expectBillingError(billing.getProduct(), 'unavailable');
   });
 
-  it("keeps the store's error as the cause", async () => {
+  test("keeps the store's error as the cause", async () => {
     const cause = createStoreError('query-product');
     fetchProducts.mockRejectedValue(cause);
 
@@ -156,7 +156,7 @@ describe('buy', () => {
     ['network-error', 'unavailable'],
   ];
 
-  it('requests Pro as a one-time product on both stores', async () => {
+  test('requests Pro as a one-time product on both stores', async () => {
     emitOnPurchaseRequest('purchase', OWNED_PURCHASE);
 
     await billing.buy();
@@ -167,7 +167,7 @@ describe('buy', () => {
     });
   });
 
-  it('resolves with Pro when the purchase event follows the request', async () => {
+  test('resolves with Pro when the purchase event follows the request', async () => {
     const result = billing.buy();
     await flushPromises();
 
@@ -176,13 +176,13 @@ describe('buy', () => {
     await expect(result).resolves.toEqual(PRO);
   });
 
-  it('resolves with Pro when the request returns the purchase without an event', async () => {
+  test('resolves with Pro when the request returns the purchase without an event', async () => {
     requestPurchase.mockResolvedValue(OWNED_PURCHASE);
 
     await expect(billing.buy()).resolves.toEqual(PRO);
   });
 
-  it('finishes the purchase once, as a non-consumable', async () => {
+  test('finishes the purchase once, as a non-consumable', async () => {
     await subscribeListener();
     emitOnPurchaseRequest('purchase', OWNED_PURCHASE);
 
@@ -193,7 +193,7 @@ describe('buy', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['fails', () => Promise.reject(createStoreError('service-error'))],
     ['never settles', () => new Promise(() => {})],
   ])('resolves with Pro when finishing %s', async (_description, implementation) => {
@@ -203,25 +203,25 @@ describe('buy', () => {
     await expect(billing.buy()).resolves.toEqual(PRO);
   });
 
-  it.each(ERROR_CODES)('maps the error event %s to %s', async (code, expectedCode) => {
+  test.each(ERROR_CODES)('maps the error event %s to %s', async (code, expectedCode) => {
     emitOnPurchaseRequest('purchaseError', { code });
 
     await expectBillingError(billing.buy(), expectedCode);
   });
 
-  it.each(ERROR_CODES)('maps the request rejection %s to %s', async (code, expectedCode) => {
+  test.each(ERROR_CODES)('maps the request rejection %s to %s', async (code, expectedCode) => {
     requestPurchase.mockRejectedValue(createStoreError(code));
 
     await expectBillingError(billing.buy(), expectedCode);
   });
 
-  it('rejects with pending when the purchase awaits payment', async () => {
+  test('rejects with pending when the purchase awaits payment', async () => {
     emitOnPurchaseRequest('purchase', PENDING_PURCHASE);
 
     await expectBillingError(billing.buy(), 'pending');
   });
 
-  it.each(INELIGIBLE_PURCHASES)('ignores an event for %s', async (_description, purchase) => {
+  test.each(INELIGIBLE_PURCHASES)('ignores an event for %s', async (_description, purchase) => {
     emitOnPurchaseRequest('purchase', purchase);
     const result = billing.buy();
     await flushPromises();
@@ -231,7 +231,7 @@ describe('buy', () => {
     await expectBillingError(result, 'cancelled');
   });
 
-  it.each(INELIGIBLE_PURCHASES)(
+  test.each(INELIGIBLE_PURCHASES)(
     'rejects with unavailable when the request returns %s',
     async (_description, purchase) => {
       requestPurchase.mockResolvedValue(purchase);
@@ -240,7 +240,7 @@ describe('buy', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['purchase', OWNED_PURCHASE],
     ['purchaseError', { code: 'user-cancelled' }],
   ])('removes its listeners after a %s event', async (eventName, payload) => {
@@ -254,25 +254,25 @@ describe('buy', () => {
   describe('when the store answers already-owned', () => {
     beforeEach(() => emitOnPurchaseRequest('purchaseError', { code: 'already-owned' }));
 
-    it('resolves with Pro for a paid purchase', async () => {
+    test('resolves with Pro for a paid purchase', async () => {
       getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
 
       await expect(billing.buy()).resolves.toEqual(PRO);
     });
 
-    it('rejects with pending for an unpaid purchase', async () => {
+    test('rejects with pending for an unpaid purchase', async () => {
       getAvailablePurchases.mockResolvedValue([PENDING_PURCHASE]);
 
       await expectBillingError(billing.buy(), 'pending');
     });
 
-    it('rejects with unavailable when the query returns no purchase', async () => {
+    test('rejects with unavailable when the query returns no purchase', async () => {
       await expectBillingError(billing.buy(), 'unavailable');
     });
   });
 
   describe('when called again', () => {
-    it('shares the request that is still open', async () => {
+    test('shares the request that is still open', async () => {
       requestPurchase.mockReturnValue(new Promise(() => {}));
       const results = Promise.all([billing.buy(), billing.buy()]);
       await flushPromises();
@@ -283,7 +283,7 @@ describe('buy', () => {
       expect(requestPurchase).toHaveBeenCalledTimes(1);
     });
 
-    it('starts a new request after one that ended without an outcome', async () => {
+    test('starts a new request after one that ended without an outcome', async () => {
       const firstResult = billing.buy();
       await flushPromises();
       emitOnPurchaseRequest('purchase', OWNED_PURCHASE);
@@ -291,7 +291,7 @@ describe('buy', () => {
       await expect(Promise.all([firstResult, billing.buy()])).resolves.toEqual([PRO, PRO]);
     });
 
-    it('starts a new request after a cancel', async () => {
+    test('starts a new request after a cancel', async () => {
       requestPurchase.mockRejectedValueOnce(createStoreError('user-cancelled'));
       await expectBillingError(billing.buy(), 'cancelled');
       emitOnPurchaseRequest('purchase', OWNED_PURCHASE);
@@ -302,7 +302,7 @@ describe('buy', () => {
 });
 
 describe('restore', () => {
-  it('resolves with Pro for a purchase that appears after the store sync', async () => {
+  test('resolves with Pro for a purchase that appears after the store sync', async () => {
     restorePurchases.mockImplementation(async () => {
       await flushPromises();
       getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
@@ -311,29 +311,29 @@ describe('restore', () => {
     await expect(billing.restore()).resolves.toEqual(PRO);
   });
 
-  it('resolves without Pro when there is nothing to restore', async () => {
+  test('resolves without Pro when there is nothing to restore', async () => {
     await expect(billing.restore()).resolves.toEqual(NOT_PRO);
   });
 
-  it.each(INELIGIBLE_PURCHASES)('resolves without Pro for %s', async (_description, purchase) => {
+  test.each(INELIGIBLE_PURCHASES)('resolves without Pro for %s', async (_description, purchase) => {
     getAvailablePurchases.mockResolvedValue([purchase]);
 
     await expect(billing.restore()).resolves.toEqual(NOT_PRO);
   });
 
-  it('rejects with pending when the only purchase awaits payment', async () => {
+  test('rejects with pending when the only purchase awaits payment', async () => {
     getAvailablePurchases.mockResolvedValue([PENDING_PURCHASE]);
 
     await expectBillingError(billing.restore(), 'pending');
   });
 
-  it('prefers an owned purchase to a pending one', async () => {
+  test('prefers an owned purchase to a pending one', async () => {
     getAvailablePurchases.mockResolvedValue([PENDING_PURCHASE, OWNED_PURCHASE]);
 
     await expect(billing.restore()).resolves.toEqual(PRO);
   });
 
-  it.each([
+  test.each([
     ['user-cancelled', 'User cancelled', 'cancelled'],
     ['ERR_UNEXPECTED', 'Request Canceled', 'cancelled'],
     ['ERR_UNEXPECTED', 'Unable to Complete Request', 'unavailable'],
@@ -344,13 +344,13 @@ describe('restore', () => {
     await expectBillingError(billing.restore(), expectedCode);
   });
 
-  it('rejects with unavailable when the query fails', async () => {
+  test('rejects with unavailable when the query fails', async () => {
     getAvailablePurchases.mockRejectedValue(createStoreError('service-error'));
 
     await expectBillingError(billing.restore(), 'unavailable');
   });
 
-  it('finishes an unacknowledged purchase', async () => {
+  test('finishes an unacknowledged purchase', async () => {
     const purchase = { ...OWNED_PURCHASE, isAcknowledgedAndroid: false };
     getAvailablePurchases.mockResolvedValue([purchase]);
 
@@ -359,7 +359,7 @@ describe('restore', () => {
     expect(finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
   });
 
-  it('does not finish an acknowledged purchase', async () => {
+  test('does not finish an acknowledged purchase', async () => {
     getAvailablePurchases.mockResolvedValue([{ ...OWNED_PURCHASE, isAcknowledgedAndroid: true }]);
 
     await billing.restore();
@@ -374,7 +374,7 @@ describe('subscribe', () => {
     expect(finishTransaction).toHaveBeenCalledTimes(1);
   }
 
-  it('delivers a purchase that completed while the app was closed', async () => {
+  test('delivers a purchase that completed while the app was closed', async () => {
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
 
     await subscribeListener();
@@ -382,7 +382,7 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('delivers a purchase that the store emits while connecting', async () => {
+  test('delivers a purchase that the store emits while connecting', async () => {
     initConnection.mockImplementation(async () => {
       events.emit('purchase', OWNED_PURCHASE);
       return true;
@@ -393,7 +393,7 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('delivers a purchase that completed in the background', async () => {
+  test('delivers a purchase that completed in the background', async () => {
     await subscribeListener();
     await setAppState('background');
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
@@ -403,7 +403,7 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('delivers a pending purchase once it is paid', async () => {
+  test('delivers a pending purchase once it is paid', async () => {
     await subscribeListener();
     emitOnPurchaseRequest('purchase', PENDING_PURCHASE);
     await expectBillingError(billing.buy(), 'pending');
@@ -413,7 +413,7 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('delivers a restored purchase, in case the caller of restore timed out', async () => {
+  test('delivers a restored purchase, in case the caller of restore timed out', async () => {
     await subscribeListener();
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
 
@@ -422,7 +422,7 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('reports Pro when finishing fails', async () => {
+  test('reports Pro when finishing fails', async () => {
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
     finishTransaction.mockRejectedValue(createStoreError('service-error'));
 
@@ -431,7 +431,7 @@ describe('subscribe', () => {
     expect(listener).toHaveBeenCalledWith(PRO);
   });
 
-  it('retries a failed finish when the app enters the foreground', async () => {
+  test('retries a failed finish when the app enters the foreground', async () => {
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
     finishTransaction.mockRejectedValueOnce(createStoreError('service-error'));
     await subscribeListener();
@@ -441,7 +441,7 @@ describe('subscribe', () => {
     expect(finishTransaction).toHaveBeenCalledTimes(2);
   });
 
-  it.each([
+  test.each([
     ['connection', initConnection],
     ['query', getAvailablePurchases],
   ])('retries a failed launch %s when the app enters the foreground', async (_name, storeCall) => {
@@ -454,20 +454,20 @@ describe('subscribe', () => {
     expectPurchaseDelivered();
   });
 
-  it('does not start the store sync, which prompts for a sign-in', async () => {
+  test('does not start the store sync, which prompts for a sign-in', async () => {
     await subscribeListener();
 
     expect(restorePurchases).not.toHaveBeenCalled();
   });
 
-  it('reports nothing when the account owns nothing', async () => {
+  test('reports nothing when the account owns nothing', async () => {
     await subscribeListener();
     await billing.restore();
 
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it.each([['a pending purchase', PENDING_PURCHASE], ...INELIGIBLE_PURCHASES])(
+  test.each([['a pending purchase', PENDING_PURCHASE], ...INELIGIBLE_PURCHASES])(
     'does not deliver %s',
     async (_description, purchase) => {
       getAvailablePurchases.mockResolvedValue([purchase]);
@@ -480,7 +480,7 @@ describe('subscribe', () => {
     },
   );
 
-  it('does not throw when the native module is missing', async () => {
+  test('does not throw when the native module is missing', async () => {
     purchaseUpdatedListener.mockImplementation(() => {
       throw new Error("Cannot find native module 'ExpoIap'");
     });
@@ -488,7 +488,7 @@ describe('subscribe', () => {
     await expect(subscribeListener()).resolves.toEqual(expect.any(Function));
   });
 
-  it('removes its listeners on unsubscribe', async () => {
+  test('removes its listeners on unsubscribe', async () => {
     const unsubscribe = await subscribeListener();
 
     unsubscribe();
@@ -496,7 +496,7 @@ describe('subscribe', () => {
     expect(events.eventNames()).toEqual([]);
   });
 
-  it('does not report a query that resolves after unsubscribe', async () => {
+  test('does not report a query that resolves after unsubscribe', async () => {
     getAvailablePurchases.mockResolvedValue([OWNED_PURCHASE]);
     const unsubscribe = billing.subscribe(listener);
 

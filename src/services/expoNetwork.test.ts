@@ -12,7 +12,7 @@ const OFFLINE = { isConnected: false, isInternetReachable: false };
 const CAPTIVE_PORTAL = { isConnected: true, isInternetReachable: false };
 
 describe('checkIsOnline', () => {
-  it.each([
+  test.each([
     [true, 'the internet is reachable', ONLINE],
     [false, 'there is no connection', OFFLINE],
     [false, 'the connection has no internet access', CAPTIVE_PORTAL],
@@ -23,7 +23,7 @@ describe('checkIsOnline', () => {
     await expect(expoNetwork.checkIsOnline()).resolves.toBe(expected);
   });
 
-  it('resolves with false when the state cannot be read', async () => {
+  test('resolves with false when the state cannot be read', async () => {
     getNetworkStateAsync.mockRejectedValue(new Error('Network state is unavailable'));
 
     await expect(expoNetwork.checkIsOnline()).resolves.toBe(false);
@@ -31,7 +31,7 @@ describe('checkIsOnline', () => {
 });
 
 describe('subscribe', () => {
-  it('reports each connectivity change', () => {
+  test('reports each connectivity change', () => {
     const listener = jest.fn();
     expoNetwork.subscribe(listener);
     const [emitState] = addNetworkStateListener.mock.lastCall;
@@ -42,7 +42,7 @@ describe('subscribe', () => {
     expect(listener.mock.calls).toEqual([[false], [true]]);
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     const remove = jest.fn();
     addNetworkStateListener.mockReturnValue({ remove });
     const unsubscribe = expoNetwork.subscribe(jest.fn());

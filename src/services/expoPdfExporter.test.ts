@@ -25,7 +25,7 @@ beforeEach(() => {
   shareAsync.mockResolvedValue(undefined);
 });
 
-it('prints on US Letter with 48 pt margins and unscaled text', async () => {
+test('prints on US Letter with 48 pt margins and unscaled text', async () => {
   await expoPdfExporter.sharePdf(DOCUMENT);
 
   expect(printToFileAsync).toHaveBeenCalledWith({
@@ -37,7 +37,7 @@ it('prints on US Letter with 48 pt margins and unscaled text', async () => {
   });
 });
 
-it('declares the PDF type to the share sheet', async () => {
+test('declares the PDF type to the share sheet', async () => {
   await expoPdfExporter.sharePdf(DOCUMENT);
 
   expect(shareAsync).toHaveBeenCalledWith(expect.any(String), {
@@ -46,7 +46,7 @@ it('declares the PDF type to the share sheet', async () => {
   });
 });
 
-it.each(['Kitchen.pdf', '4 × 4 box.pdf', 'Baño & café.pdf', 'Hall [north].pdf'])(
+test.each(['Kitchen.pdf', '4 × 4 box.pdf', 'Baño & café.pdf', 'Hall [north].pdf'])(
   'shares the file as "%s"',
   async (fileName) => {
     await expoPdfExporter.sharePdf({ ...DOCUMENT, fileName });
@@ -55,28 +55,28 @@ it.each(['Kitchen.pdf', '4 × 4 box.pdf', 'Baño & café.pdf', 'Hall [north].pdf
   },
 );
 
-it('keeps both files when the same name is exported twice', async () => {
+test('keeps both files when the same name is exported twice', async () => {
   await expoPdfExporter.sharePdf({ ...DOCUMENT, html: 'first' });
   await expoPdfExporter.sharePdf({ ...DOCUMENT, html: 'second' });
 
   expect(getSharedFiles().map((file) => file.textSync())).toEqual(['first', 'second']);
 });
 
-it('rejects without sharing when printing fails', async () => {
+test('rejects without sharing when printing fails', async () => {
   printToFileAsync.mockRejectedValue(new Error('PDF write failed'));
 
   await expect(expoPdfExporter.sharePdf(DOCUMENT)).rejects.toThrow('PDF write failed');
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-it('rejects without sharing when the printed file is missing', async () => {
+test('rejects without sharing when the printed file is missing', async () => {
   printToFileAsync.mockResolvedValue({ uri: new File(Paths.cache, 'missing.pdf').uri });
 
   await expect(expoPdfExporter.sharePdf(DOCUMENT)).rejects.toThrow('does not exist');
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-it('rejects when the share sheet cannot open', async () => {
+test('rejects when the share sheet cannot open', async () => {
   shareAsync.mockRejectedValue(new Error('Share request in progress'));
 
   await expect(expoPdfExporter.sharePdf(DOCUMENT)).rejects.toThrow('Share request in progress');

@@ -37,6 +37,7 @@ const DeviceRows = memo(function DeviceRows({
   const sizeState = { selectedAwg: device.largestAwg, automaticAwg };
   return (
     <>
+      <Divider />
       <Row style={styles.titleRow}>
         <RowLabel title={name} {...getSizeCaption(sizeState)} />
         <IconButton
@@ -60,11 +61,11 @@ const DeviceRows = memo(function DeviceRows({
         maximum={MAX_GANG_COUNT}
         onStep={(step) => dispatch({ type: 'stepDeviceGangs', deviceId, ...step })}
       />
-      <Divider />
     </>
   );
 });
 
+/** Above the devices, so that it stays under the thumb as they are added. */
 const AddDeviceRow = memo(function AddDeviceRow({
   dispatch,
 }: Pick<SectionProps, 'dispatch'>): ReactNode {
@@ -85,6 +86,13 @@ export function DevicesSection({ form, dispatch, onOpenGuide }: SectionProps): R
   const automaticAwg = findLargestConductorRow(form.conductors);
   return (
     <FormSection title="Devices" topic="devices" onOpenGuide={onOpenGuide}>
+      {canAddDevice(form.devices) ? (
+        <AddDeviceRow dispatch={dispatch} />
+      ) : (
+        <Row>
+          <Notice message={DEVICE_LIMIT_MESSAGE} />
+        </Row>
+      )}
       {form.devices.map((device, index) => (
         <DeviceRows
           key={device.id}
@@ -94,13 +102,6 @@ export function DevicesSection({ form, dispatch, onOpenGuide }: SectionProps): R
           dispatch={dispatch}
         />
       ))}
-      {canAddDevice(form.devices) ? (
-        <AddDeviceRow dispatch={dispatch} />
-      ) : (
-        <Row>
-          <Notice message={DEVICE_LIMIT_MESSAGE} />
-        </Row>
-      )}
       {listDeviceWarnings(form).map((warning) => (
         <View key={warning} style={styles.warning}>
           <Notice isFilled tone="warning" message={warning} />

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { ClampsRow } from './ClampsRow';
 import { FormSection, type SectionProps } from './FormSection';
 import { SizedCountRow } from './SizedCountRow';
+import { SizeSelectorSpacer } from './SizeSelector';
 import { findLargestConductorRow } from '../../domain/conductorSizes';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { Divider } from '../common/Card';
@@ -33,27 +34,36 @@ const SupportFittingRow = memo(function SupportFittingRow({
 
 export function FittingsSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
   return (
-    <FormSection title="Fittings" topic="fittings" onOpenGuide={onOpenGuide}>
-      <ClampsRow hasClamps={form.hasClamps} dispatch={dispatch} />
-      <Divider />
-      <SupportFittingRow
-        field="fixtureStuds"
-        title="Fixture studs"
-        count={form.fixtureStuds}
-        dispatch={dispatch}
-      />
-      <Divider />
-      <SupportFittingRow field="hickeys" title="Hickeys" count={form.hickeys} dispatch={dispatch} />
-      <Divider />
-      <SizedCountRow
-        field="terminalBlockCount"
-        title="Terminal blocks"
-        hint="Each counts once"
-        count={form.terminalBlockCount}
-        selectedAwg={form.terminalBlockAwg}
-        automaticAwg={findLargestConductorRow(form.conductors)}
-        dispatch={dispatch}
-      />
-    </FormSection>
+    <>
+      <FormSection title="Fittings" topic="fittings" onOpenGuide={onOpenGuide}>
+        <ClampsRow hasClamps={form.hasClamps} dispatch={dispatch} />
+        <Divider />
+        <SupportFittingRow
+          field="fixtureStuds"
+          title="Fixture studs"
+          count={form.fixtureStuds}
+          dispatch={dispatch}
+        />
+        <Divider />
+        <SupportFittingRow
+          field="hickeys"
+          title="Hickeys"
+          count={form.hickeys}
+          dispatch={dispatch}
+        />
+        <Divider />
+        <SizedCountRow
+          field="terminalBlockCount"
+          title="Terminal blocks"
+          hint="Each counts once"
+          count={form.terminalBlockCount}
+          selectedAwg={form.terminalBlockAwg}
+          automaticAwg={findLargestConductorRow(form.conductors)}
+          dispatch={dispatch}
+        />
+      </FormSection>
+      {/* At the end of the scroll, a shorter form would move another stepper under the thumb. */}
+      {form.terminalBlockCount === 0 && <SizeSelectorSpacer />}
+    </>
   );
 }

@@ -1,9 +1,11 @@
+import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { SectionProps } from './FormSection';
 import { QuickAddTile } from './QuickAddTile';
-import { MAX_COUNT, type CalcForm } from '../../domain/CalcInput';
+import { MAX_COUNT } from '../../domain/CalcInput';
 import { canAddCable, canAddDevice, type Cable } from '../../domain/reduceForm';
 import { describeContents } from '../../domain/text/describeContents';
 import { DEVICE_LIMIT_MESSAGE } from '../../domain/text/messages';
@@ -11,6 +13,7 @@ import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { useToast } from '../../hooks/useToast';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextButton } from '../common/TextButton';
 import { CableDrawing } from '../drawings/CableDrawing';
@@ -87,17 +90,29 @@ const ClampsTile = memo(function ClampsTile({
   );
 });
 
-interface QuickAddSectionProps {
-  form: CalcForm;
+interface QuickAddSectionProps extends SectionProps {
   canUndo: boolean;
-  dispatch: CalculatorDispatch;
 }
 
-export function QuickAddSection({ form, canUndo, dispatch }: QuickAddSectionProps): ReactNode {
+export function QuickAddSection({
+  form,
+  canUndo,
+  dispatch,
+  onOpenGuide,
+}: QuickAddSectionProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <>
       <SectionHeader title="Quick add">
+        <View style={styles.guideButton}>
+          <IconButton
+            icon={Info}
+            size={17}
+            color="textMuted"
+            accessibilityLabel="How to count cables"
+            onPress={() => onOpenGuide('cables')}
+          />
+        </View>
         <TextButton
           icon={Undo2}
           label="Undo"
@@ -131,6 +146,7 @@ export function QuickAddSection({ form, canUndo, dispatch }: QuickAddSectionProp
 }
 
 const styles = StyleSheet.create({
+  guideButton: { marginLeft: -SPACING.lg, marginRight: 'auto' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   contents: { marginTop: SPACING.sm, marginBottom: -SPACING.md },
 });

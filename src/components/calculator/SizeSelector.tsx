@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AWG_SIZES, type Awg } from '../../domain/conductorSizes';
 import { playHaptic } from '../../services/playHaptic';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
 import type { RowLabelProps } from '../common/Row';
 import { Segment, SegmentedControl } from '../common/SegmentedControl';
 
@@ -57,6 +57,16 @@ export function SizeSelector({
   );
 }
 
+/** Empty space of a SizeSelector's height. */
+export function SizeSelectorSpacer(): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.spacer} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.sm, paddingTop: 2, paddingBottom: SPACING.sm },
+  spacer: { height: MIN_TARGET_SIZE },
 });

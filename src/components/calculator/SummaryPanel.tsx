@@ -10,7 +10,6 @@ import type { Evaluation } from '../../domain/evaluateForm';
 import { findMissingSize } from '../../domain/findMissingSize';
 import type { Recommendation } from '../../domain/listRecommendations';
 import { formatVolume } from '../../domain/text/formatNumbers';
-import { CODE_REFERENCE } from '../../domain/text/messages';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
 import { FittedText } from '../common/FittedText';
@@ -81,9 +80,7 @@ export function SummaryPanel({
             onOpenRingSheet={onOpenRingSheet}
           />
         ) : (
-          <BrandHeader
-            caption={isShortScreen && progress ? progress : `Box fill · ${CODE_REFERENCE}`}
-          />
+          <BrandHeader title={isShortScreen && progress ? progress : 'Cubicwire'} />
         )}
       </View>
       <View style={rowStyle}>{renderHeadline()}</View>

@@ -3,15 +3,17 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Control } from './Control';
-import { useToastOutlet } from '../../hooks/useToast';
+import { useIsTopLayer } from '../../hooks/useIsTopLayer';
+import { useVisibleToast } from '../../hooks/useToast';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { RADII, SPACING } from '../../theme/tokens';
 
 /** Shows the toast while this is the topmost outlet. `style` sets the vertical position. */
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
-  const { toast, runAction } = useToastOutlet();
-  if (!toast) return null;
+  const { toast, runAction } = useVisibleToast();
+  const isTopLayer = useIsTopLayer();
+  if (!toast || !isTopLayer) return null;
 
   return (
     <View testID="toast" style={[styles.toast, style]}>

@@ -37,7 +37,7 @@ export function CustomVolumeCard({
     <Card style={styles.card}>
       <RowLabel
         title="Custom volume"
-        caption="Plastic or other box? Use the number marked in it."
+        caption="Plastic or other box? Use the cu. in. marked in it."
       />
       <TextField
         accessibilityLabel="Custom volume"

@@ -5,7 +5,6 @@ import { BreakdownLine } from './BreakdownLine';
 import type { Evaluation } from '../../domain/evaluateForm';
 import { describeCombinedGrounds } from '../../domain/text/describeResult';
 import { formatVolume } from '../../domain/text/formatNumbers';
-import { listDeviceWarnings } from '../../domain/text/listDeviceWarnings';
 import { DISCLAIMER } from '../../domain/text/messages';
 import { Card, Divider } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -34,9 +33,6 @@ export function Breakdown({ evaluation }: { evaluation: Evaluation }): ReactNode
           />
         </Card>
         {combinedGrounds && <Notice message={combinedGrounds} />}
-        {listDeviceWarnings(input).map((warning) => (
-          <Notice key={warning} tone="warning" message={warning} />
-        ))}
         <Notice icon={BookOpen} message={DISCLAIMER} />
       </Stack>
     </>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RecommendationCard } from './RecommendationCard';
 import type { Evaluation } from '../../domain/evaluateForm';
 import { findPrimaryRecommendation, type Recommendation } from '../../domain/listRecommendations';
-import { listReplacementNotes } from '../../domain/text/describeRecommendation';
+import { describeClampReminder, describeMarkedBox } from '../../domain/text/describeRecommendation';
 import { describeExactMinimum, describeMinimumVolume } from '../../domain/text/describeResult';
 import { NO_STANDARD_BOX_MESSAGE } from '../../domain/text/messages';
 import { SPACING } from '../../theme/tokens';
@@ -23,15 +23,18 @@ export function OverfillSection({
   onApplyRecommendation,
 }: OverfillSectionProps): ReactNode {
   const { input, result, recommendations } = evaluation;
-  const exactMinimum = describeExactMinimum(result);
+  const subtitle = [describeExactMinimum(result), describeMarkedBox(evaluation)]
+    .filter(Boolean)
+    .join('\n');
+  const clampReminder = describeClampReminder(input);
   const primaryRecommendation = findPrimaryRecommendation(recommendations);
   return (
     <>
       <SectionHeader title={describeMinimumVolume(result)} />
       <Stack gap="sm">
-        {exactMinimum && (
-          <AppText color="textMuted" style={styles.exactMinimum}>
-            {exactMinimum}
+        {subtitle !== '' && (
+          <AppText color="textMuted" style={styles.subtitle}>
+            {subtitle}
           </AppText>
         )}
         {result.suggestedBoxId === null && (
@@ -46,14 +49,12 @@ export function OverfillSection({
             onApply={() => onApplyRecommendation(recommendation)}
           />
         ))}
-        {listReplacementNotes(evaluation).map((note) => (
-          <Notice key={note} message={note} />
-        ))}
+        {clampReminder && <Notice message={clampReminder} />}
       </Stack>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  exactMinimum: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
+  subtitle: { marginTop: -SPACING.sm, marginBottom: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { ANIMATION_DURATION_MS, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button, type ButtonProps } from '../common/Button';
 import { ButtonBar } from '../common/ButtonBar';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { ScrollArea } from '../common/ScrollArea';
 import { ToastOutlet } from '../common/ToastOutlet';
 
@@ -60,14 +61,13 @@ export function BottomSheet({
       onShow={onShow}
       onRequestClose={onClose}
     >
-      <Animated.View aria-hidden style={[styles.scrim, isAnimated && FADE_IN]}>
-        <Pressable
-          testID="scrim"
-          tabIndex={-1}
-          onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
-          style={styles.fill}
-        />
-      </Animated.View>
+      <Animated.View
+        aria-hidden
+        testID="scrim"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={hasUnsavedInput ? Keyboard.dismiss : onClose}
+        style={[styles.scrim, isAnimated && FADE_IN]}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View
           testID="sheet"
@@ -92,6 +92,7 @@ export function BottomSheet({
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastOutlet style={{ top: insets.top + SPACING.md }} />
+      <DoubleTapGuard />
     </Modal>
   );
 }

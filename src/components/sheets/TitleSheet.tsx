@@ -39,7 +39,7 @@ export function TitleSheet({
     <BottomSheet
       title={heading}
       action={{ label: submitLabel, isBusy: isRunning, onPress: () => runTask(submitTitle) }}
-      hasUnsavedInput={text !== initialTitle}
+      hasUnsavedInput
       onShow={() => fieldRef.current?.focus()}
       onClose={onClose}
     >

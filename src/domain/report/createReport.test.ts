@@ -31,6 +31,10 @@ test('a report gives the total with all grounds together', () => {
   expect(createFormReport(FORMS.isolatedGrounds).html).toContain('the total is 12.94 in³');
 });
 
+test('a report warns if the box cannot mount the devices', () => {
+  expect(createFormReport(FORMS.deviceWarnings).html).toContain('this box mounts only 1');
+});
+
 test('markup in a title is escaped everywhere', () => {
   const { html } = createFormReport(FORMS.pass, '<b>Bath & "hall" 1/2</b>');
   expect(html).toContain('<h1>&lt;b&gt;Bath &amp; &quot;hall&quot; 1/2&lt;/b&gt;</h1>');

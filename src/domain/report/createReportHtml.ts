@@ -7,7 +7,8 @@ import { REPORT_STYLES } from './reportStyles';
 import { describeBox, describeBoxVolume } from '../text/describeBox';
 import {
   describeRecommendation,
-  listReplacementNotes,
+  describeClampReminder,
+  describeMarkedBox,
   type RecommendationText,
 } from '../text/describeRecommendation';
 import {
@@ -18,6 +19,7 @@ import {
 } from '../text/describeResult';
 import { formatDate } from '../text/formatDates';
 import { formatFillPercent, formatVolume } from '../text/formatNumbers';
+import { listDeviceWarnings } from '../text/listDeviceWarnings';
 import {
   CODE_REFERENCE,
   DISCLAIMER,
@@ -109,8 +111,9 @@ function renderOverfill(evaluation: Evaluation): string {
       <h2>${describeMinimumVolume(result)}</h2>
       ${renderNote(describeExactMinimum(result))}
       ${renderNote(result.suggestedBoxId === null ? NO_STANDARD_BOX_MESSAGE : null)}
+      ${renderNote(describeMarkedBox(evaluation))}
       <table>${rows.join('')}</table>
-      ${listReplacementNotes(evaluation).map(renderNote).join('')}
+      ${renderNote(describeClampReminder(input))}
     </section>`;
 }
 
@@ -132,6 +135,9 @@ export function createReportHtml(evaluation: Evaluation, title: string, date: Da
         </header>
         <h1>${htmlEscape(title)}</h1>
         ${renderSummary(evaluation)}
+        ${listDeviceWarnings(evaluation.input)
+          .map((warning) => renderNote(`Warning: ${warning}`))
+          .join('')}
         ${renderBreakdown(evaluation)}
         ${renderOverfill(evaluation)}
         <footer>${DISCLAIMER}</footer>

@@ -1,7 +1,14 @@
 /** The "How to count" sheets: what users miscount, by topic. */
 export const COUNTING_GUIDES = {
+  cables: [
+    'Tap once for each cable that enters the box, to add its wires and its ground.',
+    'Read the print on the jacket: 14/2 or 14-2 means two 14 AWG wires and a ground.',
+    'AWG is the wire’s size, and a lower number is a thicker wire.',
+    'Newer jackets are usually white for 14, yellow for 12 and orange for 10, but trust the print.',
+    'Then tap Device for each switch or receptacle, and Clamps if the box grips the cables inside.',
+  ],
   conductors: [
-    'Count each wire that enters the box, except grounds: travelers and capped spares too.',
+    'Count each wire that enters the box, even travelers and capped spares, but not grounds.',
     'An uncut wire that passes through counts once, but an uncut loop of 12 inches or more counts twice.',
     'Pigtails and wire nuts don’t count.',
     'A light fixture’s leads count, except its ground and up to four leads smaller than 14 AWG that come from a domed canopy.',

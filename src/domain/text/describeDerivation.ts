@@ -1,7 +1,7 @@
 import type { CalcInput } from '../CalcInput';
 import type { FillLine } from '../CalcResult';
 import { GROUNDS_PER_ALLOWANCE } from '../calculateGroundingFill';
-import { formatCount, formatExactDecimal, formatVolume } from './formatNumbers';
+import { formatCount, formatExactVolume, formatVolume } from './formatNumbers';
 
 function describeGroundRule(groundCount: number, { awg }: FillLine): string {
   const rule = `Up to four grounds share one allowance at the largest one’s size, ${awg} AWG.`;
@@ -40,6 +40,6 @@ export function describeDerivation(
   const allowances = formatCount(line.count, 'allowance');
   return {
     rule: describeRule(line, input),
-    equation: `${allowances} × ${formatVolume(line.unitIn3)} = ${formatExactDecimal(line.subtotalIn3)} in³`,
+    equation: `${allowances} × ${formatVolume(line.unitIn3)} = ${formatExactVolume(line.subtotalIn3)}`,
   };
 }

@@ -69,14 +69,12 @@ export function describeRecommendation(
     : describeBoxRecommendation(recommendation, input);
 }
 
-/** Advice on replacing an over-filled box that goes with the recommendations. */
-export function listReplacementNotes({ input, result }: Evaluation): string[] {
-  const notes = [];
-  if (input.customVolumeIn3 !== null) {
-    notes.push(
-      `Any box marked with at least ${formatVolume(roundUp(result.minNeededIn3, 2))} will do.`,
-    );
-  }
-  if (!input.hasClamps) notes.push('If the new box has clamps built in, turn Clamps on.');
-  return notes;
+/** For an over-filled custom box, which the table's metal boxes may not suit; otherwise null. */
+export function describeMarkedBox({ input, result }: Evaluation): string | null {
+  if (input.customVolumeIn3 === null) return null;
+  return `Any box marked with at least ${formatVolume(roundUp(result.minNeededIn3, 2))} will do.`;
+}
+
+export function describeClampReminder({ hasClamps }: CalcInput): string | null {
+  return hasClamps ? null : 'If the new box has clamps built in, turn Clamps on and recalculate.';
 }

@@ -21,7 +21,7 @@ test.each([
 });
 
 test.each([
-  [20.24, 'No more 12 AWG'],
+  [20.24, 'No more 12 AWG wires'],
   [20.25, '1 more 12 AWG wire'],
   [22.5, '2 more 12 AWG wires'],
 ])('eight 12 AWG wires in a box of %f leave room for "%s"', (volumeIn3, expectedText) => {

@@ -6,7 +6,7 @@ import type { Evaluation } from '../evaluateForm';
 import { roundHalfUp } from '../rounding';
 import {
   formatCount,
-  formatExactDecimal,
+  formatExactVolume,
   formatExcessVolume,
   formatSpareVolume,
   formatVolume,
@@ -25,7 +25,9 @@ export function describeRemainingCapacity({ input, result }: Evaluation): string
   if (awg === null) return null;
   const spareIn3 = result.boxVolumeIn3 + TOLERANCE_IN3 - result.requiredIn3;
   const wireCount = Math.floor(spareIn3 / getConductorVolume(awg));
-  return wireCount > 0 ? formatCount(wireCount, `more ${awg} AWG wire`) : `No more ${awg} AWG`;
+  return wireCount > 0
+    ? formatCount(wireCount, `more ${awg} AWG wire`)
+    : `No more ${awg} AWG wires`;
 }
 
 export function describeMinimumVolume(result: CalcResult): string {
@@ -35,7 +37,7 @@ export function describeMinimumVolume(result: CalcResult): string {
 /** The exact minimum, where two decimals round it down; otherwise null. */
 export function describeExactMinimum({ minNeededIn3 }: CalcResult): string | null {
   const isRoundedDown = roundHalfUp(minNeededIn3, 2) < minNeededIn3;
-  return isRoundedDown ? `Exactly ${formatExactDecimal(minNeededIn3)} in³` : null;
+  return isRoundedDown ? `Exactly ${formatExactVolume(minNeededIn3)}` : null;
 }
 
 /** The total with all grounds as one group, where that is lower; otherwise null. */

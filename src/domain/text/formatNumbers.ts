@@ -17,6 +17,12 @@ export function formatVolume(volumeIn3: number): string {
   return `${formatDecimal(volumeIn3)} in³`;
 }
 
+/** Two decimals, or as many more as the exact figure has. */
+export function formatExactVolume(volumeIn3: number): string {
+  const isExact = roundHalfUp(volumeIn3, 2) === volumeIn3;
+  return isExact ? formatVolume(volumeIn3) : `${formatExactDecimal(volumeIn3)} in³`;
+}
+
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }

@@ -14,7 +14,7 @@ export function CalculatorForm({ onOpenGuide }: Pick<SectionProps, 'onOpenGuide'
   const sectionProps = { form: draft.form, dispatch, onOpenGuide };
   return (
     <>
-      <QuickAddSection form={draft.form} canUndo={canUndo} dispatch={dispatch} />
+      <QuickAddSection {...sectionProps} canUndo={canUndo} />
       <ConductorsSection {...sectionProps} />
       <GroundsSection {...sectionProps} />
       <DevicesSection {...sectionProps} />

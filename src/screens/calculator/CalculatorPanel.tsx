@@ -9,7 +9,9 @@ import { useCalculator } from '../../hooks/useCalculator';
 export function CalculatorPanel(): ReactNode {
   const navigation = useNavigation();
   const { evaluation } = useCalculator();
-  const { applyRecommendation, openRingSheet, ringSheetProps } = useBoxChanges();
+  const { applyRecommendation, openRingSheet, ringSheetProps } = useBoxChanges({
+    hasUndoToast: false,
+  });
   return (
     <>
       <SummaryPanel

@@ -12,12 +12,14 @@ test('the second touch of a double tap does not reach the next screen', async ({
     records: [createRecord('Attic'), createRecord('Hall', FORMS.fail)],
   });
   await app.tapControls('History');
-  const { x, y } = await app.findTouchPoint('Hall');
+  // This title is where the Calculator then shows the suggested box.
+  await app.getText('Hall').hover();
+  const { x, y } = await app.getText('Hall').boundingBox();
   // With the clock paused, both touches fall within the double-tap interval on any machine.
   await page.clock.pauseAt(Date.now() + 60_000);
-  await page.touchscreen.tap(x - 60, y);
+  await page.touchscreen.tap(x, y);
   await expect(app.getPanel()).toBeVisible();
-  await page.touchscreen.tap(x - 60, y);
+  await page.touchscreen.tap(x, y);
   await page.clock.runFor(1000);
   await expect(app.getPanel()).toContainText('FAIL');
 });

@@ -47,7 +47,7 @@ export function BoxPickerScreen(): ReactNode {
       </ScreenTitle>
       <ScrollArea contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.xl }}>
         <View style={styles.introduction}>
-          <View>
+          <View style={styles.requiredVolume}>
             <AppText color="textMuted">
               {isTotalKnown
                 ? `Your contents need ${formatVolume(result.requiredIn3)}`
@@ -80,6 +80,7 @@ export function BoxPickerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  requiredVolume: { flexShrink: 1 },
   introduction: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Control } from './Control';
 import { FittedText } from './FittedText';
 import { Icon } from './Icon';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/themes';
 import { CONTROL_HEIGHT, MAX_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const hasIcons = !useIsLargeText() && !isBusy;
   const { background, foreground } = VARIANTS[variant];
   return (
     <Control
@@ -58,7 +60,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-label="Working" color={colors[foreground]} />}
-      {!isBusy && leadingIcon && <Icon icon={leadingIcon} size={18} color={foreground} />}
+      {hasIcons && leadingIcon && <Icon icon={leadingIcon} size={18} color={foreground} />}
       <FittedText
         size="label"
         weight="bold"
@@ -67,7 +69,7 @@ export function Button({
       >
         {label}
       </FittedText>
-      {trailingIcon && <Icon icon={trailingIcon} size={18} color={foreground} />}
+      {hasIcons && trailingIcon && <Icon icon={trailingIcon} size={18} color={foreground} />}
     </Control>
   );
 }

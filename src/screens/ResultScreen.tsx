@@ -3,13 +3,13 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { ButtonBar } from '../components/common/ButtonBar';
+import { DeviceWarnings } from '../components/common/DeviceWarnings';
 import { FittedText } from '../components/common/FittedText';
 import { IconButton } from '../components/common/IconButton';
-import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { ScrollArea } from '../components/common/ScrollArea';
 import { PanelToolbar } from '../components/panel/PanelToolbar';
@@ -18,13 +18,11 @@ import { OverfillSection } from '../components/result/OverfillSection';
 import { ResultPanel } from '../components/result/ResultPanel';
 import { RingSheet } from '../components/sheets/RingSheet';
 import { TitleSheet } from '../components/sheets/TitleSheet';
-import { listDeviceWarnings } from '../domain/text/listDeviceWarnings';
 import { useBoxChanges } from '../hooks/useBoxChanges';
 import { useCalculator } from '../hooks/useCalculator';
 import { useCloseScreen } from '../hooks/useCloseScreen';
 import { usePdfExport } from '../hooks/usePdfExport';
 import { useSaveCalculation } from '../hooks/useSaveCalculation';
-import { SPACING } from '../theme/tokens';
 
 export function ResultScreen(): ReactNode {
   const navigation = useNavigation();
@@ -70,11 +68,7 @@ export function ResultScreen(): ReactNode {
       </PanelToolbar>
       <ScrollArea ref={scrollRef}>
         <ResultPanel evaluation={evaluation} onChooseBox={() => navigation.navigate('BoxPicker')} />
-        {listDeviceWarnings(evaluation.input).map((warning) => (
-          <View key={warning} style={styles.warning}>
-            <Notice isFilled tone="warning" message={warning} />
-          </View>
-        ))}
+        <DeviceWarnings input={evaluation.input} />
         {status === 'fail' && (
           <OverfillSection evaluation={evaluation} onApplyRecommendation={applyRecommendation} />
         )}
@@ -86,4 +80,4 @@ export function ResultScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ warning: { marginTop: SPACING.md }, button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });

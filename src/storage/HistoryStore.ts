@@ -103,7 +103,7 @@ export class HistoryStore {
 
   private async readHistory(): Promise<ParsedHistory> {
     const text = await this.storage.getItem(STORAGE_KEYS.history);
-    if (this.cache?.text !== text) this.cache = { text, history: parseHistory(text) };
+    if (this.cache?.text !== text) this.cache = { text, history: await parseHistory(text) };
     return this.cache.history;
   }
 

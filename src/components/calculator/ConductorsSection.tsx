@@ -1,7 +1,12 @@
 import { memo, type ReactNode } from 'react';
 
 import { FormSection, type SectionProps } from './FormSection';
-import { AWG_SIZES, getConductorVolume, type Awg } from '../../domain/conductorSizes';
+import {
+  AWG_SIZES,
+  getConductorVolume,
+  type Awg,
+  type ConductorCounts,
+} from '../../domain/conductorSizes';
 import { formatVolume } from '../../domain/text/formatNumbers';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { Divider } from '../common/Card';
@@ -31,11 +36,15 @@ const ConductorRow = memo(function ConductorRow({
   );
 });
 
-export function ConductorsSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
+export function ConductorsSection({
+  conductors,
+  dispatch,
+  onOpenGuide,
+}: SectionProps & { conductors: ConductorCounts }): ReactNode {
   return (
     <FormSection title="Conductors" topic="conductors" onOpenGuide={onOpenGuide}>
       {AWG_SIZES.map((awg) => (
-        <ConductorRow key={awg} awg={awg} count={form.conductors[awg]} dispatch={dispatch} />
+        <ConductorRow key={awg} awg={awg} count={conductors[awg]} dispatch={dispatch} />
       ))}
     </FormSection>
   );

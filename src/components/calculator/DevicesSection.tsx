@@ -1,14 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FormSection, type SectionProps } from './FormSection';
 import { getSizeCaption, SizeSelector } from './SizeSelector';
 import { MAX_GANG_COUNT, type Device } from '../../domain/CalcInput';
-import { findLargestConductorRow, type Awg } from '../../domain/conductorSizes';
+import type { Awg } from '../../domain/conductorSizes';
 import { canAddDevice } from '../../domain/reduceForm';
-import { listDeviceWarnings } from '../../domain/text/listDeviceWarnings';
 import { DEVICE_LIMIT_MESSAGE } from '../../domain/text/messages';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { playHaptic } from '../../services/playHaptic';
@@ -82,18 +81,27 @@ const AddDeviceRow = memo(function AddDeviceRow({
   );
 });
 
-export function DevicesSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
-  const automaticAwg = findLargestConductorRow(form.conductors);
+interface DevicesSectionProps extends SectionProps {
+  devices: Device[];
+  automaticAwg: Awg | null;
+}
+
+export function DevicesSection({
+  devices,
+  automaticAwg,
+  dispatch,
+  onOpenGuide,
+}: DevicesSectionProps): ReactNode {
   return (
     <FormSection title="Devices" topic="devices" onOpenGuide={onOpenGuide}>
-      {canAddDevice(form.devices) ? (
+      {canAddDevice(devices) ? (
         <AddDeviceRow dispatch={dispatch} />
       ) : (
         <Row>
           <Notice message={DEVICE_LIMIT_MESSAGE} />
         </Row>
       )}
-      {form.devices.map((device, index) => (
+      {devices.map((device, index) => (
         <DeviceRows
           key={device.id}
           name={`Device ${index + 1}`}
@@ -101,11 +109,6 @@ export function DevicesSection({ form, dispatch, onOpenGuide }: SectionProps): R
           automaticAwg={automaticAwg}
           dispatch={dispatch}
         />
-      ))}
-      {listDeviceWarnings(form).map((warning) => (
-        <View key={warning} style={styles.warning}>
-          <Notice isFilled tone="warning" message={warning} />
-        </View>
       ))}
     </FormSection>
   );
@@ -115,5 +118,4 @@ const styles = StyleSheet.create({
   // Both right paddings center an icon on the column of the steppers' plus buttons.
   titleRow: { paddingRight: SPACING.md, paddingVertical: SPACING.sm },
   addRow: { paddingRight: 23 },
-  warning: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { ClampsRow } from './ClampsRow';
 import { FormSection, type SectionProps } from './FormSection';
 import { SizedCountRow } from './SizedCountRow';
 import { SizeSelectorSpacer } from './SizeSelector';
-import { findLargestConductorRow } from '../../domain/conductorSizes';
+import type { Awg } from '../../domain/conductorSizes';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { Divider } from '../common/Card';
 import { StepperRow } from '../common/StepperRow';
@@ -32,38 +32,51 @@ const SupportFittingRow = memo(function SupportFittingRow({
   );
 });
 
-export function FittingsSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
+interface FittingsSectionProps extends SectionProps {
+  hasClamps: boolean;
+  fixtureStuds: number;
+  hickeys: number;
+  terminalBlockCount: number;
+  terminalBlockAwg: Awg | null;
+  automaticAwg: Awg | null;
+}
+
+export function FittingsSection({
+  hasClamps,
+  fixtureStuds,
+  hickeys,
+  terminalBlockCount,
+  terminalBlockAwg,
+  automaticAwg,
+  dispatch,
+  onOpenGuide,
+}: FittingsSectionProps): ReactNode {
   return (
     <>
       <FormSection title="Fittings" topic="fittings" onOpenGuide={onOpenGuide}>
-        <ClampsRow hasClamps={form.hasClamps} dispatch={dispatch} />
+        <ClampsRow hasClamps={hasClamps} dispatch={dispatch} />
         <Divider />
         <SupportFittingRow
           field="fixtureStuds"
           title="Fixture studs"
-          count={form.fixtureStuds}
+          count={fixtureStuds}
           dispatch={dispatch}
         />
         <Divider />
-        <SupportFittingRow
-          field="hickeys"
-          title="Hickeys"
-          count={form.hickeys}
-          dispatch={dispatch}
-        />
+        <SupportFittingRow field="hickeys" title="Hickeys" count={hickeys} dispatch={dispatch} />
         <Divider />
         <SizedCountRow
           field="terminalBlockCount"
           title="Terminal blocks"
           hint="Each counts once"
-          count={form.terminalBlockCount}
-          selectedAwg={form.terminalBlockAwg}
-          automaticAwg={findLargestConductorRow(form.conductors)}
+          count={terminalBlockCount}
+          selectedAwg={terminalBlockAwg}
+          automaticAwg={automaticAwg}
           dispatch={dispatch}
         />
       </FormSection>
       {/* At the end of the scroll, a shorter form would move another stepper under the thumb. */}
-      {form.terminalBlockCount === 0 && <SizeSelectorSpacer />}
+      {terminalBlockCount === 0 && <SizeSelectorSpacer />}
     </>
   );
 }

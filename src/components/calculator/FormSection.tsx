@@ -1,15 +1,13 @@
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 
-import type { CalcForm } from '../../domain/CalcInput';
 import type { CountingTopic } from '../../domain/text/countingGuides';
 import type { CalculatorDispatch } from '../../hooks/useCalculator';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { HowToCountButton } from '../sheets/HowToCountSheet';
 
-/** The props of each section of the Calculator's form. */
+/** Each section adds only the form fields that it shows, so that other changes skip it. */
 export interface SectionProps {
-  form: CalcForm;
   dispatch: CalculatorDispatch;
   onOpenGuide: (topic: CountingTopic) => void;
 }

@@ -2,19 +2,34 @@ import type { ReactNode } from 'react';
 
 import { FormSection, type SectionProps } from './FormSection';
 import { SizedCountRow } from './SizedCountRow';
-import { findLargestConductorRow } from '../../domain/conductorSizes';
+import type { Awg } from '../../domain/conductorSizes';
 import { Divider } from '../common/Card';
 
-export function GroundsSection({ form, dispatch, onOpenGuide }: SectionProps): ReactNode {
-  const automaticAwg = findLargestConductorRow(form.conductors);
+interface GroundsSectionProps extends SectionProps {
+  egcCount: number;
+  egcAwg: Awg | null;
+  isoCount: number;
+  isoAwg: Awg | null;
+  automaticAwg: Awg | null;
+}
+
+export function GroundsSection({
+  egcCount,
+  egcAwg,
+  isoCount,
+  isoAwg,
+  automaticAwg,
+  dispatch,
+  onOpenGuide,
+}: GroundsSectionProps): ReactNode {
   return (
     <FormSection title="Grounds" topic="grounds" onOpenGuide={onOpenGuide}>
       <SizedCountRow
         field="egcCount"
         title="Equipment grounds"
         hint="Bare or green wires"
-        count={form.egcCount}
-        selectedAwg={form.egcAwg}
+        count={egcCount}
+        selectedAwg={egcAwg}
         automaticAwg={automaticAwg}
         dispatch={dispatch}
       />
@@ -23,8 +38,8 @@ export function GroundsSection({ form, dispatch, onOpenGuide }: SectionProps): R
         field="isoCount"
         title="Isolated grounds"
         hint="Own allowance"
-        count={form.isoCount}
-        selectedAwg={form.isoAwg}
+        count={isoCount}
+        selectedAwg={isoAwg}
         automaticAwg={automaticAwg}
         dispatch={dispatch}
       />

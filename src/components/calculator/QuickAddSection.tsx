@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SectionProps } from './FormSection';
 import { QuickAddTile } from './QuickAddTile';
-import { MAX_COUNT } from '../../domain/CalcInput';
+import { MAX_COUNT, type CalcForm } from '../../domain/CalcInput';
 import { canAddCable, canAddDevice, type Cable } from '../../domain/reduceForm';
 import { describeContents } from '../../domain/text/describeContents';
 import { DEVICE_LIMIT_MESSAGE } from '../../domain/text/messages';
@@ -91,6 +91,7 @@ const ClampsTile = memo(function ClampsTile({
 });
 
 interface QuickAddSectionProps extends SectionProps {
+  form: CalcForm;
   canUndo: boolean;
 }
 

@@ -27,7 +27,7 @@ function parseDecimal(text: string, isInRange: (volumeIn3: number) => boolean): 
   return isInRange(volumeIn3) ? { volumeIn3 } : { errorCode: 'outOfRange' };
 }
 
-/** Reads a box volume as any region's decimal keypad types it. No character is ever dropped. */
+/** Reads a box volume from any region's decimal keypad. No character is ever dropped. */
 export function parseVolume(text: string): ParsedVolume {
   return parseDecimal(text, isVolumeInRange);
 }

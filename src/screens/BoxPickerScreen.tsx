@@ -80,7 +80,7 @@ export function BoxPickerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  requiredVolume: { flexShrink: 1 },
+  requiredVolume: { flexShrink: 1, paddingVertical: SPACING.sm },
   introduction: {
     flexDirection: 'row',
     flexWrap: 'wrap',

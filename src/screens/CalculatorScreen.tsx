@@ -23,7 +23,8 @@ export function CalculatorScreen(): ReactNode {
   return (
     <Screen hasPanel footer={<CalculatorFooter onReset={scrollToTop} />}>
       <CalculatorPanel />
-      <ScrollArea ref={scrollRef}>
+      {/* The steppers stay in place when the contents line above them gains a line. */}
+      <ScrollArea ref={scrollRef} maintainVisibleContentPosition={{ minIndexForVisible: 0 }}>
         <CalculatorForm onOpenGuide={setGuideTopic} />
       </ScrollArea>
       {guideTopic && <HowToCountSheet topic={guideTopic} onClose={() => setGuideTopic(null)} />}

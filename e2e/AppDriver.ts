@@ -10,6 +10,11 @@ export const PHONES = {
   large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
 };
 
+function isUncovered(element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+}
+
 /** Drives the exported preview as a user does. */
 export class AppDriver {
   page;
@@ -64,6 +69,8 @@ export class AppDriver {
   async tapWithoutScrolling(...names) {
     for (const name of names) {
       await expect(this.getControl(name)).toBeInViewport({ ratio: 1 });
+      // Playwright scrolls when it retries a tap that a transition or the double-tap guard took.
+      await expect.poll(() => this.getControl(name).evaluate(isUncovered)).toBe(true);
       await this.tapControls(name);
     }
   }

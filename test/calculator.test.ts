@@ -33,6 +33,11 @@ describe('summary panel', () => {
     expectPanelTexts(...expectedTexts);
   });
 
+  test('the ring to add to a box that has one is a total', async () => {
+    await renderApp({ form: { ...FORMS.onlyRingFits, extensionVolumeIn3: 6 } });
+    expectPanelTexts('7.50 in³ total');
+  });
+
   test('a device added first has no verdict until a conductor follows', async () => {
     await renderApp({ form: FORMS.noItems });
     await tapControls('Add device');

@@ -48,7 +48,7 @@ function Headline({ input, result }: Evaluation): ReactNode {
           </FittedText>
         </View>
         <AppText size="label" weight="bold" color="onPanel">
-          {describeMargin(result)}
+          {describeMargin(result).replace(' in³', '\u00a0in³')}
         </AppText>
         <AppText color="onPanelMuted">{describeBox(input)}</AppText>
       </View>

@@ -159,6 +159,20 @@ describe('ring sheet', () => {
     expectTexts('sheet', 'Ring volume must be from 0 to 500 in³.');
   });
 
+  test('changing the gangs clears the previous ring', async () => {
+    await renderApp({ form: FORMS.gangedMasonry });
+    await tapControls('Add ring or gang', 'Decrease Gangs', 'Apply');
+    expectPanelTexts('14.00 in³');
+  });
+
+  test('changing the gangs keeps a ring that was just typed', async () => {
+    await renderApp({ form: FORMS.gangedMasonry });
+    await tapControls('Add ring or gang');
+    await typeText('Ring volume', '4');
+    await tapControls('Increase Gangs', 'Apply');
+    expectPanelTexts('3 × 14.00 + 4.00 ring = 46.00 in³');
+  });
+
   test('gangs multiply a per-gang box', async () => {
     await renderApp({ form: createForm({ boxId: 'device-3x2x3-1-2' }) });
     await tapControls('Add ring or gang', 'Increase Gangs', 'Apply');

@@ -57,6 +57,12 @@ export function RingSheet({ input, dispatch, onClose }: RingSheetProps): ReactNo
     input.extensionVolumeIn3 > 0 ? formatExactDecimal(input.extensionVolumeIn3) : '';
   const ring = useVolumeInput(parseRingVolume, applyChanges, initialText);
 
+  /** A ring fits one gang count; carried over to another, it gives a wrong PASS. */
+  function changeGangCount(delta: number): void {
+    setBoxGangCount((count) => stepGangCount(count, delta));
+    if (ring.text === initialText) ring.changeText('');
+  }
+
   return (
     <BottomSheet
       title={hasGangs ? 'Gangs and rings' : 'Rings and covers'}
@@ -73,7 +79,7 @@ export function RingSheet({ input, dispatch, onClose }: RingSheetProps): ReactNo
             value={boxGangCount}
             minimum={1}
             maximum={MAX_GANG_COUNT}
-            onStep={({ delta }) => setBoxGangCount((count) => stepGangCount(count, delta))}
+            onStep={({ delta }) => changeGangCount(delta)}
           />
         </Card>
       )}
